@@ -1,0 +1,1 @@
+export type Verdict = 'green' | 'yellow' | 'red';
