@@ -1,0 +1,80 @@
+import type { CraneModel } from './model';
+
+export const roughTerrain: CraneModel = {
+  type: 'TLL',
+  name: '60-ton rough terrain',
+  boomFoot: { aheadFt: -3, heightFt: 10 },
+  hoist: { rope: '3/4 in 6x37 EIPS IWRC', linePullLb: 13_500, maxParts: 10, ropeLbPerFt: 1.04 },
+  deductionsLb: {
+    mainBlock: 1_050,
+    ball: 380,
+    auxHead: 140,
+    slings: 220,
+    spreader: 650,
+    jibStowed: 850,
+    jibErected: 3_900,
+  },
+  strengthMomentFtLb: 1_350_000,
+  boomFalloff: 0.7,
+  boomAngleDeg: { least: 15, most: 77.5 },
+  roundDownToLb: 100,
+  leastRatingLb: 1_500,
+  radiiFt: [10, 12, 15, 20, 25, 30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 90, 100],
+  booms: [
+    { lengthFt: 35, tipWeightLb: 9_600, capLb: 120_000, capRadiusFt: 10 },
+    { lengthFt: 50, tipWeightLb: 8_600, capLb: 76_000, capRadiusFt: 14 },
+    { lengthFt: 65, tipWeightLb: 8_000, capLb: 58_500, capRadiusFt: 17 },
+    { lengthFt: 80, tipWeightLb: 7_650, capLb: 43_000, capRadiusFt: 19 },
+    { lengthFt: 95, tipWeightLb: 7_450, capLb: 32_500, capRadiusFt: 22 },
+    { lengthFt: 110, tipWeightLb: 7_300, capLb: 23_500, capRadiusFt: 27 },
+  ],
+  setups: [
+    {
+      id: 'tll-full-360',
+      configuration: 'Full outriggers, 360°',
+      support: 'outriggers',
+      workArea: '360',
+      sample: true,
+      weakerThan: 'tll-full-front',
+      description:
+        'Outriggers fully extended and set, with all tires clear of the ground. Ratings hold through 360° of swing.',
+      tippingLineFt: 11.5,
+      resistingMomentFtLb: 1_058_000,
+    },
+    {
+      id: 'tll-full-front',
+      configuration: 'Full outriggers, over front',
+      support: 'outriggers',
+      workArea: 'front',
+      description:
+        'Outriggers fully extended and set, with all tires clear of the ground. Ratings hold only with the boom between the two front outrigger jacks.',
+      tippingLineFt: 12,
+      resistingMomentFtLb: 1_130_000,
+    },
+    {
+      id: 'tll-mid-360',
+      configuration: 'Mid outriggers, 360°',
+      support: 'outriggers',
+      workArea: '360',
+      weakerThan: 'tll-full-360',
+      description:
+        'All four outrigger beams pinned at mid extension and set, with all tires clear of the ground. Ratings hold through 360° of swing.',
+      tippingLineFt: 8,
+      resistingMomentFtLb: 770_000,
+      strengthShare: 0.9,
+    },
+    {
+      id: 'tll-rubber-360',
+      configuration: 'On rubber, 360°',
+      support: 'tires',
+      workArea: '360',
+      weakerThan: 'tll-mid-360',
+      description:
+        'Standing still on tires at lifting pressure, with the axle lockouts engaged. Ratings hold through 360° of swing. Do not travel with a load or lift on the jib.',
+      tippingLineFt: 4.5,
+      resistingMomentFtLb: 490_000,
+      strengthShare: 0.38,
+      longestBoomFt: 80,
+    },
+  ],
+};
