@@ -1,0 +1,115 @@
+import { sum } from '../numbers/exact';
+import {
+  MAX_LENGTH_FT,
+  MAX_LOAD_LB,
+  readFields,
+  textsOf,
+  type FieldRules,
+  type Texts,
+} from '../numbers/readFields';
+import { toggled } from '../lists';
+import {
+  boomLengthsOf,
+  governingRow,
+  type Crane,
+  type CraneDeduction,
+  type LoadChart,
+} from './chart';
+import { evaluateLift, type LiftInput } from './evaluateLift';
+
+export const RADIUS_FIELDS = {
+  radiusFt: { label: 'Radius', unit: 'ft', max: MAX_LENGTH_FT },
+} satisfies FieldRules;
+
+export const LOAD_FIELDS = {
+  loadLb: { label: 'Load', unit: 'lb', max: MAX_LOAD_LB },
+} satisfies FieldRules;
+
+export const DEDUCTION_FIELDS = {
+  hookBlockLb: { label: 'Hook block', unit: 'lb', max: MAX_LOAD_LB, blank: 0 },
+  riggingLb: { label: 'Rigging', unit: 'lb', max: MAX_LOAD_LB, blank: 0 },
+  jibLb: { label: 'Jib', unit: 'lb', max: MAX_LOAD_LB, blank: 0 },
+} satisfies FieldRules;
+
+const LIFT_FIELDS = { ...RADIUS_FIELDS, ...LOAD_FIELDS, ...DEDUCTION_FIELDS };
+
+/** A lift as it stands in the form. */
+export type LiftDraft = Texts<typeof LIFT_FIELDS> & {
+  chart: LoadChart;
+  boomLengthFt: number;
+  /** The entries of the crane's deduction table that fill the deduction fields. */
+  equipment: CraneDeduction[];
+};
+
+/** Figures to start a draft from. They may come from an address, so none is trusted. */
+export type LiftFigures = Partial<Record<keyof LiftInput, string | number | null>>;
+
+const nearestBoom = (chart: LoadChart, wantedFt: number) =>
+  boomLengthsOf(chart).reduce((best, length) =>
+    Math.abs(length - wantedFt) < Math.abs(best - wantedFt) ? length : best,
+  );
+
+export const liftDraftOf = (chart: LoadChart, figures: LiftFigures): LiftDraft => ({
+  ...textsOf(LIFT_FIELDS, figures),
+  chart,
+  boomLengthFt: nearestBoom(chart, Number(figures.boomLengthFt)),
+  equipment: [],
+});
+
+export const figuresOf = (draft: LiftDraft): LiftFigures => ({
+  ...textsOf(LIFT_FIELDS, draft),
+  chartId: draft.chart.id,
+  boomLengthFt: draft.boomLengthFt,
+});
+
+export const withText = (draft: LiftDraft, field: keyof typeof LIFT_FIELDS, text: string) => ({
+  ...draft,
+  [field]: text,
+  equipment: draft.equipment.some(({ kind }) => kind === field)
+    ? draft.equipment.filter(({ kind }) => kind !== field)
+    : draft.equipment,
+});
+
+/** Typed deductions stay. Those taken from the old crane's table take the new crane's weights. */
+export function withChart(draft: LiftDraft, chart: LoadChart, crane: Crane): LiftDraft {
+  const keys = draft.equipment.map(({ key }) => key);
+  return withEquipment(
+    { ...draft, chart, boomLengthFt: nearestBoom(chart, draft.boomLengthFt) },
+    crane.deductions.filter(({ key }) => keys.includes(key)),
+  );
+}
+
+export function withEquipmentToggled(draft: LiftDraft, item: CraneDeduction): LiftDraft {
+  // A jib is either stowed or erected.
+  const compatible = draft.equipment.filter(
+    (other) => other === item || item.kind !== 'jibLb' || other.kind !== 'jibLb',
+  );
+  return withEquipment(draft, toggled(compatible, item));
+}
+
+function withEquipment(draft: LiftDraft, equipment: CraneDeduction[]): LiftDraft {
+  const next = { ...draft, equipment };
+  for (const { kind } of [...draft.equipment, ...equipment]) {
+    const weights = equipment.filter((item) => item.kind === kind).map((item) => item.weightLb);
+    next[kind] = weights.length > 0 ? String(sum(weights)) : '';
+  }
+  return next;
+}
+
+export type LiftReading = ReturnType<typeof readLift>;
+
+export function readLift(draft: LiftDraft) {
+  const { chart, boomLengthFt } = draft;
+  const { values, errors } = readFields(LIFT_FIELDS, draft);
+  const radiusFt = readFields(RADIUS_FIELDS, draft).values?.radiusFt ?? null;
+  const row = radiusFt === null ? null : governingRow(chart, boomLengthFt, radiusFt);
+  const input = values && { ...values, chartId: chart.id, boomLengthFt };
+  const result = input && evaluateLift(chart, input);
+  return {
+    errors,
+    outsideChart: radiusFt !== null && row === null,
+    /** Known as soon as the radius is, before there is a load. */
+    lookup: radiusFt !== null && row ? { radiusFt, row } : null,
+    rated: input && result ? { input, result } : null,
+  };
+}

@@ -1,0 +1,38 @@
+import { ft, lb, percent } from '../numbers/format';
+import type { Finding, Verdict } from '../verdict';
+import { columnOf, type LoadChart } from './chart';
+import { CRITICAL_PERCENT, type LoadRating } from './evaluateLift';
+
+export const OUTSIDE_CHART = 'Radius outside chart — no capacity.';
+export const NO_NET_CAPACITY = 'Deductions exceed capacity';
+
+const BANNERS: Record<Verdict, string> = {
+  green: 'SAFE — WITHIN CHART CAPACITY',
+  yellow: 'CAUTION — NEAR CAPACITY',
+  red: 'OVER CAPACITY — DO NOT LIFT.',
+};
+
+export const liftFinding = (rating: LoadRating): Finding => ({
+  verdict: rating.verdict,
+  title: BANNERS[rating.verdict],
+  detail: rating.percent === null ? NO_NET_CAPACITY : `${percent(rating.percent)} of net capacity`,
+});
+
+export const marginText = ({ spareLb }: LoadRating) =>
+  spareLb < 0 ? `${lb(-spareLb)} over` : `${lb(spareLb)} to spare`;
+
+export const lookupText = (radiusFt: number, rowRadiusFt: number) =>
+  radiusFt === rowRadiusFt
+    ? `${ft(radiusFt)} is a listed row`
+    : `${ft(radiusFt)} is between rows, so the ${ft(rowRadiusFt)} row applies`;
+
+export function radiusRangeText(chart: LoadChart, boomLengthFt: number) {
+  const radii = columnOf(chart, boomLengthFt).map((row) => row.radiusFt);
+  return `${Math.min(...radii)} to ${ft(Math.max(...radii))}`;
+}
+
+/** Set where only the trade's other percent method passes the critical line. */
+export const grossMethodWarning = ({ critical, percentOfGross }: LoadRating) =>
+  !critical && percentOfGross > CRITICAL_PERCENT
+    ? `Load plus deductions is ${percent(percentOfGross)} of gross. Many sites class this as a critical lift.`
+    : null;

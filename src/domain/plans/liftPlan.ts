@@ -1,0 +1,57 @@
+import type { Day } from '../calendar';
+import { evaluateWind, type WindResult } from '../field/wind';
+import type { LoadChart } from '../lift/chart';
+import { rateLoad, type LiftInput, type LoadRating } from '../lift/evaluateLift';
+import { NO_NET_CAPACITY } from '../lift/liftWording';
+import { lb } from '../numbers/format';
+
+export type Decision = 'go' | 'no_go';
+export type PlanWind = { windMph: number | null; sailAreaSqFt: number | null };
+
+/** Everything that a summary shows, so that a plan reads the same after its chart is revised. */
+export type PlanContent = LiftInput &
+  PlanWind &
+  Pick<LoadChart, 'craneType' | 'configuration' | 'support' | 'workArea'> &
+  Pick<LoadRating, 'grossLb' | 'netLb' | 'percent' | 'critical'> & {
+    title: string;
+    liftDate: Day;
+    rowRadiusFt: number;
+    decision: Decision;
+    notes: string;
+  };
+
+export type LiftPlan = PlanContent & { id: string; createdAt: number; updatedAt: number };
+
+type WindExposure = Partial<Pick<PlanContent, 'netLb' | 'loadLb'>> & { boomLengthFt: number };
+
+export function windOnLift(lift: PlanWind & WindExposure): WindResult | null {
+  const { windMph, netLb = null } = lift;
+  return windMph === null ? null : evaluateWind({ ...lift, windMph, ratedLb: netLb });
+}
+
+export function forcingReasons(rating: LoadRating | null, wind: WindResult | null): string[] {
+  const reasons = [];
+  if (rating?.verdict === 'red') {
+    const overload = `The load is ${lb(-rating.spareLb)} over net capacity`;
+    reasons.push(rating.percent === null ? NO_NET_CAPACITY : overload);
+  }
+  if (wind?.finding?.verdict === 'red') reasons.push(wind.finding.detail ?? wind.finding.title);
+  return reasons;
+}
+
+export function assessPlan(plan: PlanContent) {
+  const rating = rateLoad(plan.grossLb, plan);
+  const wind = windOnLift({ ...plan, netLb: rating.netLb });
+  return { rating, wind, noGoReasons: forcingReasons(rating, wind) };
+}
+
+export const withDecisionEnforced = <Plan extends PlanContent>(plan: Plan): Plan =>
+  assessPlan(plan).noGoReasons.length > 0 ? { ...plan, decision: 'no_go' } : plan;
+
+/** A reading with no sail area keeps the plan's own: dropping it could hide a red. */
+export const withWindApplied = (plan: LiftPlan, wind: PlanWind, now: number): LiftPlan => ({
+  ...plan,
+  windMph: wind.windMph,
+  sailAreaSqFt: wind.sailAreaSqFt ?? plan.sailAreaSqFt,
+  updatedAt: now,
+});
