@@ -1,11 +1,15 @@
-import { writeFileSync } from 'node:fs';
+import { buildContent } from '../content/build';
+import { writeFiles } from '../content/build/files';
 
-import { jsonLines } from '../content/build/jsonLines';
-import { craneModels } from '../content/cranes';
-import { compileFleet } from '../content/cranes/compile';
+const { fleet, questions, outputs, unreadable } = buildContent();
 
-const { cranes, charts } = compileFleet(craneModels);
-writeFileSync(
-  'src/data/fleet.json',
-  `{"cranes":${jsonLines(cranes)},"charts":${jsonLines(charts)}}\n`,
-);
+// Writing a build that lacks a file's questions would retire their ids.
+if (unreadable.length > 0) {
+  console.error([...unreadable, 'Nothing was written.'].join('\n'));
+  process.exitCode = 1;
+} else {
+  writeFiles(outputs);
+  console.log(
+    `Wrote ${Object.keys(outputs).length} files, with ${fleet.charts.length} charts and ${questions.length} questions.`,
+  );
+}
