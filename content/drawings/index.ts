@@ -1,8 +1,16 @@
+import { craneDrawings } from './cranes';
 import type { Drawing } from './drawing';
 import { renderDrawing } from './render';
+import { riggingDrawings } from './rigging';
+import { ropeDrawings } from './rope';
 import { signalDrawings } from './signals';
 
-export const drawings: Drawing[] = [...signalDrawings];
+export const drawings: Drawing[] = [
+  ...signalDrawings,
+  ...riggingDrawings,
+  ...ropeDrawings,
+  ...craneDrawings,
+];
 
 const svgPath = (id: string) => `assets/drawings/${id}.svg`;
 

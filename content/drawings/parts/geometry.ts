@@ -26,3 +26,8 @@ export function place(at: Point, degrees = 0, scale = 1): string {
   const rotation = degrees === 0 ? '' : ` rotate(${degrees})`;
   return `translate(${at})${rotation}${scale === 1 ? '' : ` scale(${scale})`}`;
 }
+
+/** `count` evenly spaced values, with both ends included. */
+export function spread(from: number, to: number, count: number): number[] {
+  return Array.from({ length: count }, (_, index) => from + ((to - from) * index) / (count - 1));
+}
