@@ -20,7 +20,9 @@ async function load(): Promise<FakeState> {
   const saved: Partial<FakeState & StandInSettings> = JSON.parse(text ?? '{}');
   return {
     behavior: saved.behavior ?? 'normal',
-    transactions: saved.transactions ?? transactionsFor(saved.account ?? 'free', [], now()),
+    transactions: saved.account
+      ? transactionsFor(saved.account, [], now())
+      : (saved.transactions ?? []),
     secrets: saved.secrets ?? {},
   };
 }

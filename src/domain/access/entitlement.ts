@@ -61,5 +61,5 @@ function trialMsLeft({ state, trialStartedAt, trialEndsAt, verifiedAt }: Entitle
   if (state === 'free' || trialEndsAt === null) return 0;
   if (now < trialStartedAt - CLOCK_SLACK_MS) return 0;
   // Counting from the latest time seen means that a clock set back returns nothing already spent.
-  return trialEndsAt - Math.max(now, verifiedAt, trialStartedAt);
+  return trialEndsAt - Math.max(now, verifiedAt);
 }

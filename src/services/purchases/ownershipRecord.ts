@@ -19,7 +19,7 @@ export function createOwnershipRecord(storage: SecureStorage) {
   async function write({ proToken, trialStartedAt }: Partial<Ownership>) {
     if (proToken) await storage.set(PRO_TOKEN_KEY, proToken);
     if (proToken === null) await storage.remove(PRO_TOKEN_KEY);
-    if (trialStartedAt) await storage.set(TRIAL_START_KEY, String(trialStartedAt));
+    if (typeof trialStartedAt === 'number') await storage.set(TRIAL_START_KEY, `${trialStartedAt}`);
   }
 
   async function readTrialStart() {

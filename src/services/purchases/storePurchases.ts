@@ -3,13 +3,20 @@ import type { Entitlement } from '../../domain/access/entitlement';
 import { LIFETIME_PRODUCT, TRIAL_PRODUCT } from './products';
 import type { PurchaseResult, Purchases } from './purchases';
 import { createStoreAccount, type AccountStatus, type StoreSetup } from './storeAccount';
-import { ANSWER_LIMIT_MS, PROMPT_LIMIT_MS, withTimeLimit } from './timeLimits';
+import { PROMPT_LIMIT_MS, withTimeLimit } from './timeLimits';
 
 type Action = () => Promise<PurchaseResult>;
 
 const UNREACHABLE: PurchaseResult = { status: 'unreachable' };
 
 const done = ({ entitlement }: AccountStatus) => ({ status: 'done' as const, entitlement });
+
+function purchaseResult(productId: string, status: AccountStatus): PurchaseResult {
+  const { state, trialStartedAt } = status.entitlement;
+  const owned = productId === TRIAL_PRODUCT ? trialStartedAt !== null : state === 'pro';
+  if (owned) return done(status);
+  return status.awaitingPayment ? { status: 'pending' } : UNREACHABLE;
+}
 
 const rejectAsAbsent = () => Promise.reject(new Error('This build has no store billing module'));
 
@@ -41,7 +48,7 @@ function connectStore(billing: StoreBilling, setup: StoreSetup): Purchases {
   }
 
   /** Stops waiting at the limit, and announces the result if it comes after all. */
-  function waitFor<T extends PurchaseResult>(work: Promise<T>, limitMs: number) {
+  function waitFor<T extends PurchaseResult>(work: Promise<T>, limitMs?: number) {
     const limited = withTimeLimit(work, limitMs);
     limited.catch(() => announce(work));
     return limited;
@@ -59,7 +66,7 @@ function connectStore(billing: StoreBilling, setup: StoreSetup): Purchases {
     };
   }
 
-  const readAccount = () => waitFor(account.read().then(done), ANSWER_LIMIT_MS);
+  const readAccount = () => waitFor(account.read().then(done));
 
   async function findProduct(productId: string) {
     const [product] = await withTimeLimit(billing.getProducts([productId]));
@@ -71,11 +78,8 @@ function connectStore(billing: StoreBilling, setup: StoreSetup): Purchases {
     const { outcome, transactions } = await billing.purchase(productId);
     if (outcome === 'cancelled' || outcome === 'pending') return { status: outcome };
 
-    const status = await (outcome === 'completed' ? account.deliver(transactions) : account.read());
-    const { state, trialStartedAt } = status.entitlement;
-    const owned = productId === TRIAL_PRODUCT ? trialStartedAt !== null : state === 'pro';
-    if (owned) return done(status);
-    return status.awaitingPayment ? { status: 'pending' } : UNREACHABLE;
+    const status = outcome === 'completed' ? account.deliver(transactions) : account.read();
+    return waitFor(status.then((after) => purchaseResult(productId, after)));
   }
 
   async function buy(productId: string) {
