@@ -41,8 +41,10 @@ function threeAround(random: Random, key: number, slips: WrongFigure[]): WrongFi
   const others = shuffled(random, slips.slice(1));
   const below = others.filter((slip) => slip.value < key);
   const above = others.filter((slip) => slip.value > key);
-  const pairs = [0, 1, 2]
-    .map((count) => [...below.slice(0, count), ...above.slice(0, 2 - count)])
+  // The tempting slip keeps the key from one end of the range, so the other end is drawn twice.
+  const atFreeEnd = slips.slice(0, 1).map((tempting) => (tempting.value > key ? 0 : 2));
+  const pairs = [0, 1, 2, ...atFreeEnd]
+    .map((lower) => [...below.slice(0, lower), ...above.slice(0, 2 - lower)])
     .filter((pair) => pair.length === 2);
   return pairs.length > 0 ? [...slips.slice(0, 1), ...pickOne(random, pairs)] : [];
 }

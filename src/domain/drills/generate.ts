@@ -5,10 +5,10 @@ import { keyAnswer } from './answers';
 import type { Format } from './kind';
 import { KIND_NAMES, KINDS, type KindName } from './kinds';
 
-export type DrillRequest = { id: string; exam: Exam; format: Format; seed: number };
-export type QuestionRequest = DrillRequest & { kind: KindName };
+type DrillRequest = { id: string; exam: Exam; format: Format; seed: number };
+type QuestionRequest = DrillRequest & { kind: KindName };
 
-// Every kind succeeds on at least one try in ten, so only a broken chart can use these up.
+// Every kind succeeds on at least one try in twenty, so only a broken chart can use these up.
 const MAX_TRIES = 1000;
 
 const chartsFor = (fleet: Fleet, exam: Exam) =>

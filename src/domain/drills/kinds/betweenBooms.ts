@@ -32,7 +32,8 @@ function drawUnlistedBoom(job: Job, style: RadiusStyle) {
   const steps = integerBetween(job.random, 1, Math.floor((longerFt - shorterFt) / stepFt) - 1);
   const [lower, higher] =
     shorter.row.grossLb < longer.row.grossLb ? [shorter, longer] : [longer, shorter];
-  return { boomLengthFt: shorterFt + steps * stepFt, shorter, longer, lower, higher };
+  const share = (steps * stepFt) / (longerFt - shorterFt);
+  return { boomLengthFt: shorterFt + steps * stepFt, share, shorter, longer, lower, higher };
 }
 
 function shorterRowSlips(lower: Spot, higher: Spot) {
@@ -50,7 +51,7 @@ const unlistedBoom = (style: RadiusStyle, explanation: string) => (job: Job) => 
   const { random } = job;
   const drawn = drawUnlistedBoom(job, style);
   if (!drawn) return null;
-  const { boomLengthFt, shorter, longer, lower, higher } = drawn;
+  const { boomLengthFt, share, shorter, longer, lower, higher } = drawn;
   const rule = `The ${ft(lower.row.boomLengthFt)} column rates lower here, so it governs.`;
   return {
     stem: [
@@ -63,9 +64,16 @@ const unlistedBoom = (style: RadiusStyle, explanation: string) => (job: Job) => 
       unit: 'lb' as const,
       slips: [
         slip(higher.row.grossLb, `You used the ${ft(higher.row.boomLengthFt)} column. ${rule}`),
-        slip(interpolated(lower.row, higher.row, 0.5), `You averaged the two columns. ${rule}`),
+        slip(
+          interpolated(job, lower.row, higher.row, 0.5),
+          `You averaged the two columns. ${rule}`,
+        ),
+        slip(
+          interpolated(job, shorter.row, longer.row, share),
+          `You interpolated between columns. ${rule}`,
+        ),
         ...shorterRowSlips(lower, higher),
-        ...misreadings(random, lower),
+        ...misreadings(job, lower),
       ],
     },
     steps: [

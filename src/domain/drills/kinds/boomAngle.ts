@@ -30,7 +30,7 @@ export const boomAngleAtCell: Kind = {
         describeSpot(random, spot),
         pickOne(random, [
           'What boom angle does the chart list?',
-          'By the chart, what should the boom angle indicator read?',
+          'By the chart, what will the loaded boom angle be?',
         ]),
       ],
       answer: {
@@ -78,8 +78,8 @@ export const capacityFromAngle: Kind = {
         unit: 'lb',
         slips: [
           slip(steeper.grossLb, `You used the ${degrees(steeper.boomAngleDeg)} cell; ${rule}`),
-          slip(interpolated(steeper, row, share), `You interpolated between angles; ${rule}`),
-          ...misreadings(random, spot),
+          slip(interpolated(job, steeper, row, share), `You interpolated between angles; ${rule}`),
+          ...misreadings(job, spot),
         ],
       },
       steps: [

@@ -32,7 +32,7 @@ function otherCharts({ random, charts }: Job, { chart, row, radiusFt }: Spot) {
     .map((wrong) =>
       slip(
         wrong.row.grossLb,
-        `You read the “${wrong.chart.configuration}” chart. The “${chart.configuration}” chart is the one for this lift.`,
+        `You read the “${wrong.chart.configuration}” chart. The “${chart.configuration}” chart governs this lift.`,
       ),
     );
 }
@@ -47,6 +47,8 @@ export const chooseChart: Kind = {
     const spot = drawSpot(job);
     const wrongCharts = spot ? otherCharts(job, spot) : [];
     if (!spot || wrongCharts.some(({ value }) => value === spot.row.grossLb)) return null;
+    // Choosing the chart is the task, so at most one option is a misread cell.
+    const misread = misreadings(job, spot);
     return {
       stem: [
         describeSetup(chart),
@@ -59,10 +61,7 @@ export const chooseChart: Kind = {
       answer: {
         value: spot.row.grossLb,
         unit: 'lb',
-        slips: [
-          ...wrongCharts,
-          ...misreadings(random, spot).slice(0, job.format === 'choice' ? 1 : undefined),
-        ],
+        slips: [...wrongCharts, ...(job.format === 'choice' ? misread.slice(0, 1) : misread)],
       },
       steps: [`Setup and work area match the “${chart.configuration}” chart`, ...lookupSteps(spot)],
       explanation:
@@ -114,7 +113,7 @@ export const swingQuadrant: Kind = {
             `That is the rating ${where(higher)}. The load also hangs ${where(lower)}, where this lift rates lower.`,
           ),
           ...otherCharts(job, lower),
-          ...misreadings(random, lower),
+          ...misreadings(job, lower),
         ],
       },
       steps: [

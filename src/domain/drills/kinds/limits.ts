@@ -23,7 +23,7 @@ export const strengthOrTipping: Kind = {
     const limit = pickOne(random, ['strength', 'tipping'] as const);
     const cells = job.chart.rows.filter((row) => row.limit === limit);
     const spot = cells.length > 0 && drawSpot(job, pickOne(random, ['listed', 'between']), cells);
-    const [misread] = spot ? misreadings(random, spot) : [];
+    const [misread] = spot ? misreadings(job, spot) : [];
     if (!spot || !misread) return null;
     const { grossLb } = spot.row;
     const other = limit === 'strength' ? 'tipping' : 'strength';
@@ -104,7 +104,7 @@ function drawUnrated({ random, chart, crane }: Job, boomLengthFt: number) {
       .filter((radius) => radius > lastFt)
       .slice(0, 1),
     lastFt + integerBetween(random, 1, 4),
-  ].filter((radius) => radius < boomLengthFt + crane.boomFoot.aheadFt);
+  ].filter((radius) => radius < boomLengthFt + Math.min(crane.boomFoot.aheadFt, 0));
   return candidates.length > 0 ? { radiusFt: pickOne(random, candidates), firstFt, lastFt } : null;
 }
 

@@ -1,5 +1,5 @@
 import { columnOf } from '../../lift/chart';
-import { ft, lb } from '../../numbers/format';
+import { ft } from '../../numbers/format';
 import type { Job, Kind } from '../kind';
 import { liftAt } from '../scene/lift';
 import { describeTask } from '../scene/load';
@@ -21,7 +21,7 @@ const lookup = (style: RadiusStyle, explanation: string) => (job: Job) => {
   const { row } = spot;
   return {
     stem: [describeTask(random, row.grossLb), describeSpot(random, spot), askForGross(random)],
-    answer: { value: row.grossLb, unit: 'lb' as const, slips: misreadings(random, spot) },
+    answer: { value: row.grossLb, unit: 'lb' as const, slips: misreadings(job, spot) },
     steps: [
       `Find the ${ft(row.boomLengthFt)} boom column and go down it to the radius`,
       ...lookupSteps(spot),
@@ -75,9 +75,9 @@ export const pickAndSet: Kind = {
             near.row.grossLb,
             `You rated the lift at ${ft(near.radiusFt)}, but the load also hangs at ${ft(far.radiusFt)}.`,
           ),
-          ...misreadings(random, far),
+          ...misreadings(job, far),
           slip(
-            interpolated(near.row, far.row, 0.5),
+            interpolated(job, near.row, far.row, 0.5),
             'You averaged the ratings at the pick and the set. The lower one governs.',
           ),
         ],

@@ -13,7 +13,7 @@ import {
   netSteps,
 } from '../scene/lift';
 import { describeLoad, drawLoad } from '../scene/load';
-import { carried, slip } from '../scene/slips';
+import { carried, likeTheKey, slip } from '../scene/slips';
 import { lookupSteps, misreadings } from '../scene/spot';
 
 const METHODS = {
@@ -74,7 +74,7 @@ const percentQuestion = (basis: keyof typeof METHODS) => (job: Job) => {
           ratio([loadLb, grossLb]),
           'You divided the bare load by the gross capacity, which leaves out the deductions.',
         ),
-        ...carried(misreadings(random, spot), (wrongLb) =>
+        ...carried(misreadings(job, spot), (wrongLb) =>
           ratio(method.terms(loadLb, gearLb, wrongLb)),
         ),
         ...carried(wrongTotals(job, gear), (wrongLb) =>
@@ -117,7 +117,7 @@ export const siteLimit: Kind = {
     if (!rigged) return null;
     const { spot, gear, grossLb, gearLb, netLb } = rigged;
     const limit = pickOne(random, [75, 75, 80, 85, 90]);
-    const shareOf = (ratingLb: number) => Math.floor((ratingLb * limit) / 100);
+    const shareOf = (ratingLb: number) => likeTheKey(job, (ratingLb * limit) / 100, 10);
     const allowedLb = shareOf(grossLb);
     if (allowedLb * 100 !== grossLb * limit) return null;
     const loadLb = netCapacity(allowedLb, deductionsOf(gear));
@@ -137,7 +137,7 @@ export const siteLimit: Kind = {
           ),
           slip(allowedLb, 'That is the gross load allowed. The deductions must come off it.'),
           slip(netLb, `That is the full net capacity, without the ${percent(limit)} rule.`),
-          ...carried(misreadings(random, spot), (wrongLb) => shareOf(wrongLb) - gearLb),
+          ...carried(misreadings(job, spot), (wrongLb) => shareOf(wrongLb) - gearLb),
           ...carried(wrongTotals(job, gear), (wrongLb) => allowedLb - wrongLb),
         ],
       },

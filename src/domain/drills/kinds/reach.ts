@@ -113,7 +113,9 @@ export const shortestBoom: Kind = {
       answer: {
         value: row.boomLengthFt,
         unit: 'ft',
-        slips: [...shorter, ...longer].map((boomFt) => slip(boomFt, `${verdictOn(boomFt)}.`)),
+        slips: [...shorter, ...longer]
+          .filter((boomFt) => boomFt > radiusFt)
+          .map((boomFt) => slip(boomFt, `${verdictOn(boomFt)}.`)),
       },
       steps: [
         ...grossLoadSteps(gear, load),

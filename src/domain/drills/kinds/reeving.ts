@@ -103,7 +103,7 @@ export const reevingLimit: Kind = {
           ),
           slip(limitLb, `That is the ${governing} limit before the block and rigging come off.`),
           ...carried(wrongTotals(job, gear), (wrongLb) => limitLb - wrongLb),
-          ...carried(radiusMisreadings(spot), (wrongLb) => Math.min(ropeLb, wrongLb) - gearLb),
+          ...carried(radiusMisreadings(job, spot), (wrongLb) => Math.min(ropeLb, wrongLb) - gearLb),
         ],
       },
       steps: [

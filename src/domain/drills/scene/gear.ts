@@ -63,7 +63,7 @@ function describeHook(random: Random, gear: Gear): string {
   return pickOne(random, [
     `The lift is on the ${hook}, with the ${rigging}.`,
     `The load is rigged to the ${hook} with the ${rigging}.`,
-    `You are using the ${hook} and the ${rigging}.`,
+    `You are lifting on the ${hook}, using the ${rigging}.`,
   ]);
 }
 
@@ -100,7 +100,7 @@ export const deductionsStep = (gear: Gear) =>
   `Deductions: ${itemized(gear)} = ${lb(weightOf(gear))}`;
 
 /** One wrong entry in a list of deductions: an item dropped, added, or swapped for another. */
-export type Miscount = { drop?: CraneDeduction; add?: CraneDeduction; message: string };
+type Miscount = { drop?: CraneDeduction; add?: CraneDeduction; message: string };
 
 const isIdle = (gear: Gear, item: CraneDeduction) => item !== gear[0] && item.kind !== 'riggingLb';
 
@@ -141,5 +141,10 @@ export const miscounted = (gear: Gear, { drop, add }: Miscount): Gear =>
   gear.filter((item) => item !== drop).concat(add ?? []);
 
 /** The totals that a miscount of the deductions gives. */
-export const wrongTotals = (job: Job, gear: Gear): WrongFigure[] =>
-  miscounts(job, gear).map((each) => slip(weightOf(miscounted(gear, each)), each.message));
+export const wrongTotals = (job: Job, gear: Gear): WrongFigure[] => [
+  ...miscounts(job, gear).map((each) => slip(weightOf(miscounted(gear, each)), each.message)),
+  slip(
+    weightOf(gear.filter((item) => !isIdle(gear, item))),
+    'You counted only the hook and rigging in use. Everything else on the boom counts too.',
+  ),
+];

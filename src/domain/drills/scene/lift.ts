@@ -30,7 +30,7 @@ export const liftAt = (
 });
 
 /** A crane rigged and in position, before any load is on it. */
-export type Rigged = { spot: Spot; gear: Gear; grossLb: number; gearLb: number; netLb: number };
+type Rigged = { spot: Spot; gear: Gear; grossLb: number; gearLb: number; netLb: number };
 
 export function drawRigged(job: Job, ...styles: GearStyle[]): Rigged | null {
   const spot = drawSpot(job);
@@ -69,5 +69,5 @@ export const grossForNet = ({ grossLb, gearLb }: Rigged) =>
 export const wrongNets = (job: Job, rigged: Rigged): WrongFigure[] => [
   ...carried(wrongTotals(job, rigged.gear), (gearLb) => rigged.grossLb - gearLb),
   grossForNet(rigged),
-  ...carried(misreadings(job.random, rigged.spot), (grossLb) => grossLb - rigged.gearLb),
+  ...carried(misreadings(job, rigged.spot), (grossLb) => grossLb - rigged.gearLb),
 ];

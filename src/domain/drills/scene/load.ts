@@ -35,7 +35,7 @@ export const describeLoad = (random: Random, { name, weightLb }: Load) =>
     `You are setting a ${name} that weighs ${lb(weightLb)}.`,
     `The next pick is a ${name} weighing ${lb(weightLb)}.`,
     `A ${name} weighing ${lb(weightLb)} has to come off a truck.`,
-    `The load is a ${name} that weighs ${lb(weightLb)}.`,
+    `Your first pick of the day is a ${name} that weighs ${lb(weightLb)}.`,
   ]);
 
 /** Opens a question that has no weight in it with an object that suits the capacity. */

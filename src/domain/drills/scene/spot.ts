@@ -8,6 +8,7 @@ import {
 import { formatMeasure, ft, lb } from '../../numbers/format';
 import { integerBetween, pickOne, shuffled, type Random } from '../../random';
 import type { Job, WrongFigure } from '../kind';
+import { likeTheKey } from './slips';
 
 /** A radius on a listed boom length, and the cell that governs it. */
 export type Spot = { chart: LoadChart; radiusFt: number; row: ChartRow };
@@ -70,9 +71,9 @@ export const radiusSteps = ({ row, radiusFt }: Spot) =>
 
 export const lookupSteps = (spot: Spot) => [...radiusSteps(spot), cellStep(spot.row)];
 
-/** The rating a candidate gets by going part of the way between two cells, rounded like a cell. */
-export const interpolated = (from: ChartRow, to: ChartRow, share: number) =>
-  Math.round((from.grossLb + (to.grossLb - from.grossLb) * share) / 100) * 100;
+/** The rating a candidate gets by going part of the way between two cells. */
+export const interpolated = (job: Job, from: ChartRow, to: ChartRow, share: number) =>
+  likeTheKey(job, from.grossLb + (to.grossLb - from.grossLb) * share, 100);
 
 /** The nearby cells that an eye slides into, each with what went wrong. */
 export function strayCells(random: Random, { chart, row }: Spot) {
@@ -94,19 +95,22 @@ export function strayCells(random: Random, { chart, row }: Spot) {
   return shuffled(random, [...beside, ...aboveAndBelow]);
 }
 
-export function radiusMisreadings({ chart, row, radiusFt }: Spot): WrongFigure[] {
+export function radiusMisreadings(job: Job, { chart, row, radiusFt }: Spot): WrongFigure[] {
   const closer = rowFrom(chart, row, -1);
   if (!closer || radiusFt === row.radiusFt) return [];
   const share = (radiusFt - closer.radiusFt) / (row.radiusFt - closer.radiusFt);
   const rule = `${ft(radiusFt)} takes the ${ft(row.radiusFt)} row.`;
   return [
     { value: closer.grossLb, message: `You used the ${ft(closer.radiusFt)} row; ${rule}` },
-    { value: interpolated(closer, row, share), message: `You interpolated between rows; ${rule}` },
+    {
+      value: interpolated(job, closer, row, share),
+      message: `You interpolated between rows; ${rule}`,
+    },
   ];
 }
 
 /** The gross capacities that misreading the chart gives, the most tempting first. */
-export const misreadings = (random: Random, spot: Spot): WrongFigure[] => [
-  ...radiusMisreadings(spot),
-  ...strayCells(random, spot).map(({ cell, message }) => ({ value: cell.grossLb, message })),
+export const misreadings = (job: Job, spot: Spot): WrongFigure[] => [
+  ...radiusMisreadings(job, spot),
+  ...strayCells(job.random, spot).map(({ cell, message }) => ({ value: cell.grossLb, message })),
 ];
