@@ -1,5 +1,6 @@
 import type { Fleet } from '../../src/domain/lift/chart';
 import type { Question } from '../../src/domain/questions/question';
+import { calculatedQuestions } from '../calculated';
 import { craneModels } from '../cranes';
 import { compileFleet } from '../cranes/compile';
 import { drawingOutputs } from '../drawings';
@@ -26,7 +27,7 @@ export function buildContent(): Build {
   const written = Object.entries(readFiles(listFiles('content/questions', '.json'))).map(
     ([path, text]) => parseQuestionFile(path, text),
   );
-  const questions = written.flatMap((file) => file.questions);
+  const questions = [...written.flatMap((file) => file.questions), ...calculatedQuestions(fleet)];
 
   const before = parseLedger(readFiles([LEDGER_PATH])[LEDGER_PATH]);
   const ledger = {
