@@ -28,7 +28,7 @@ export type FigureAnswer = {
   slips: WrongFigure[];
 };
 
-export type StatementAnswer = { text: string; slips: WrongStatement[] };
+type StatementAnswer = { text: string; slips: WrongStatement[] };
 
 export type Draft = {
   /** Sentences, joined with spaces. */
