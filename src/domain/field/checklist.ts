@@ -1,3 +1,4 @@
+import { formatInstant } from '../calendar';
 import { countOf } from '../numbers/format';
 import { textError, type TextRule } from '../text';
 import type { Finding } from '../verdict';
@@ -25,10 +26,24 @@ export const STATUS_NAMES: Record<ItemStatus, string> = { ok: 'OK', defect: 'Def
 export const CRANE_LABEL: TextRule = { label: 'Crane label', maxLength: 80, required: true };
 export const DEFECT_NOTE: TextRule = { label: 'Defect note', maxLength: 500, required: true };
 
-export const unmarkedItems = (sections: Record<string, string[]>): ChecklistItem[] =>
-  Object.entries(sections).flatMap(([section, items]) =>
+export const newChecklist = (
+  id: string,
+  sections: Record<string, string[]>,
+  now: number,
+): Checklist => ({
+  id,
+  craneLabel: '',
+  items: Object.entries(sections).flatMap(([section, items]) =>
     items.map((item) => ({ section, item, status: null, note: '' })),
-  );
+  ),
+  startedAt: now,
+  completedAt: null,
+});
+
+export const checklistTitle = ({ craneLabel }: Checklist) => craneLabel.trim() || 'Unnamed crane';
+
+export const checklistStamp = ({ startedAt, completedAt }: Checklist) =>
+  `${completedAt === null ? 'Started' : 'Completed'} ${formatInstant(completedAt ?? startedAt)}`;
 
 export const sectionsOf = ({ items }: Checklist) => [...new Set(items.map((item) => item.section))];
 

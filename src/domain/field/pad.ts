@@ -1,5 +1,6 @@
 import { divideUp, fromHundredths, toHundredths } from '../numbers/exact';
 import { MAX_LENGTH_FT, MAX_LOAD_LB, type FieldRules, type Values } from '../numbers/readFields';
+import type { Finding } from '../verdict';
 
 export type SoilType = { key: string; label: string; allowablePsf: number };
 
@@ -25,7 +26,16 @@ export function minimumPad(loadLb: number, allowablePsf: number) {
   };
 }
 
-export type PadResult = ReturnType<typeof evaluatePad>;
+const PASS: Finding = {
+  verdict: 'green',
+  title: 'PASS',
+  detail: 'Pressure is within the soil allowable',
+};
+const FAIL: Finding = {
+  verdict: 'red',
+  title: 'FAIL',
+  detail: 'The pad is too small for this soil',
+};
 
 export function evaluatePad(pad: Values<typeof PAD_FIELDS>, allowablePsf: number) {
   const pressurePsf = bearingPressure(pad.loadLb, pad.widthFt, pad.lengthFt);
@@ -33,7 +43,7 @@ export function evaluatePad(pad: Values<typeof PAD_FIELDS>, allowablePsf: number
     ...minimumPad(pad.loadLb, allowablePsf),
     pressurePsf,
     allowablePsf,
-    passes: pressurePsf <= allowablePsf,
+    finding: pressurePsf <= allowablePsf ? PASS : FAIL,
     // A 48-inch pad typed as 48 would pass on any soil.
     mayBeInches: Math.max(pad.widthFt, pad.lengthFt) > LARGEST_USUAL_SIDE_FT,
   };

@@ -10,6 +10,8 @@ export const WIND_FIELDS = {
   ratedLb: { label: 'Rated capacity', unit: 'lb', max: MAX_LOAD_LB, blank: null },
 } satisfies FieldRules;
 
+export const GUST_HINT = 'The gust at the boom tip';
+
 export const REDUCE_ABOVE_MPH = 20;
 export const CEASE_ABOVE_MPH = 30;
 const LONG_BOOM_FT = 150;

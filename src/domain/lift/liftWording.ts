@@ -1,9 +1,10 @@
 import { ft, lb, percent } from '../numbers/format';
-import type { Finding, Verdict } from '../verdict';
+import { CHECK_FIELDS, type Finding, type Verdict } from '../verdict';
 import { columnOf, type LoadChart } from './chart';
 import { CRITICAL_PERCENT, type LoadRating } from './evaluateLift';
+import type { LiftDraft, LiftReading } from './liftDraft';
 
-export const OUTSIDE_CHART = 'Radius outside chart — no capacity.';
+const OUTSIDE_CHART = 'Radius outside chart — no capacity.';
 export const NO_NET_CAPACITY = 'Deductions exceed capacity';
 
 const BANNERS: Record<Verdict, string> = {
@@ -17,6 +18,12 @@ export const liftFinding = (rating: LoadRating): Finding => ({
   title: BANNERS[rating.verdict],
   detail: rating.percent === null ? NO_NET_CAPACITY : `${percent(rating.percent)} of net capacity`,
 });
+
+export function whyNoVerdict(draft: LiftDraft, reading: LiftReading) {
+  if (reading.outsideChart) return OUTSIDE_CHART;
+  const started = draft.radiusFt.trim() && draft.loadLb.trim();
+  return started ? CHECK_FIELDS : 'Enter a radius and a load';
+}
 
 export const marginText = ({ spareLb }: LoadRating) =>
   spareLb < 0 ? `${lb(-spareLb)} over` : `${lb(spareLb)} to spare`;

@@ -38,10 +38,10 @@ export function readFields<Rules extends FieldRules>(
     } else if (rule.blank === undefined) errors[name] = `${rule.label} is required`;
     else values[name] = rule.blank;
   }
-  return { values: hasErrors(errors) ? null : values, errors } as Reading<Rules>;
+  return { values: firstError(errors) ? null : values, errors } as Reading<Rules>;
 }
 
-export const hasErrors = (errors: Errors<string>) => Object.values(errors).some(Boolean);
+export const firstError = (errors: Errors<string>) => Object.values(errors).find(Boolean);
 
 /** Field texts for the given figures. A missing one is blank. */
 export const textsOf = <Rules extends FieldRules>(

@@ -4,6 +4,7 @@ import type { LoadChart } from '../lift/chart';
 import { rateLoad, type LiftInput, type LoadRating } from '../lift/evaluateLift';
 import { NO_NET_CAPACITY } from '../lift/liftWording';
 import { lb } from '../numbers/format';
+import type { Finding } from '../verdict';
 
 export type Decision = 'go' | 'no_go';
 export type PlanWind = { windMph: number | null; sailAreaSqFt: number | null };
@@ -11,7 +12,7 @@ export type PlanWind = { windMph: number | null; sailAreaSqFt: number | null };
 /** Everything that a summary shows, so that a plan reads the same after its chart is revised. */
 export type PlanContent = LiftInput &
   PlanWind &
-  Pick<LoadChart, 'craneType' | 'configuration' | 'support' | 'workArea'> &
+  Pick<LoadChart, 'craneType' | 'configuration' | 'support'> &
   Pick<LoadRating, 'grossLb' | 'netLb' | 'percent' | 'critical'> & {
     title: string;
     liftDate: Day;
@@ -55,3 +56,19 @@ export const withWindApplied = (plan: LiftPlan, wind: PlanWind, now: number): Li
   sailAreaSqFt: wind.sailAreaSqFt ?? plan.sailAreaSqFt,
   updatedAt: now,
 });
+
+export const DECISION_FINDINGS: Record<Decision, Finding> = {
+  go: { verdict: 'green', title: 'GO', detail: 'Chosen by the planner' },
+  no_go: { verdict: 'red', title: 'NO-GO', detail: 'The planner has not chosen Go' },
+};
+
+export function decisionFinding(plan: PlanContent): Finding {
+  const finding = DECISION_FINDINGS[plan.decision];
+  return { ...finding, detail: assessPlan(plan).noGoReasons.join('. ') || finding.detail };
+}
+
+const MAX_NOTE_LINES = 15;
+
+/** Notes of very many short lines run together, or the shared image would be yards long. */
+export const notesForOnePage = (notes: string) =>
+  notes.split('\n').length > MAX_NOTE_LINES ? notes.replace(/\s*\n\s*/g, ' · ') : notes;

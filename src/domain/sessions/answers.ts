@@ -3,7 +3,14 @@ import { formatMeasure } from '../numbers/format';
 import { MAX_LOAD_LB, readFields, type FieldRule } from '../numbers/readFields';
 import { isCorrect, type Answer } from '../questions/grading';
 import type { Question, Topic } from '../questions/question';
-import type { AskedItem, GradedAnswer, SessionItem } from './session';
+import type { Finding } from '../verdict';
+import {
+  isOutOfTime,
+  type AskedItem,
+  type GradedAnswer,
+  type Run,
+  type SessionItem,
+} from './session';
 
 export type Attempt = GradedAnswer & {
   id: string;
@@ -47,3 +54,22 @@ export const attemptOf = (
 
 export const typedAnswerText = (question: Question, value: number) =>
   formatMeasure(value, typedAnswerRule(question).unit);
+
+export function answerFinding({ answer }: SessionItem): Finding {
+  if (answer?.correct) return { verdict: 'green', title: 'Correct' };
+  return { verdict: 'red', title: answer ? 'Wrong' : 'Not answered' };
+}
+
+/** What ending a session now comes to. A mock exam's answers are graded only here. */
+export function closingOf({ session, items }: Run<AskedItem>, now: number, newId: () => string) {
+  const isMock = session.kind === 'mock';
+  const finishedAt = Math.min(now, session.deadline ?? now);
+  const attempts = (isMock ? items : []).flatMap((item) => {
+    const { answer } = gradeDraft(item);
+    const stamp = { id: newId(), sessionId: session.id, answeredAt: finishedAt };
+    return answer ? [attemptOf(item, answer, stamp)] : [];
+  });
+  // A set that the user ends early is scored on what was answered. An exam or a timer is not.
+  const scoresAll = isMock || isOutOfTime(session, now);
+  return { finishedAt, attempts, scoredIds: scoresAll ? items.map((item) => item.questionId) : [] };
+}

@@ -7,6 +7,8 @@ export type LastAnswer = { correct: boolean; answeredAt: number; day: Day };
 export type History = Map<string, LastAnswer>;
 export type Learner = { history: History; today: Day; random: Random };
 
+export const SET_SIZE = { least: 5, usual: 10, most: 50, step: 5 };
+
 // Without a share of their own, misses would wait until the whole bank had been seen.
 const SHARE_FOR_MISSES = 0.3;
 
@@ -15,6 +17,12 @@ export const questionsMatching = (bank: Question[], exams: Exam[], topics: Topic
   bank.filter(
     ({ exam, topic }) => exams.includes(exam) && (topics.length === 0 || topics.includes(topic)),
   );
+
+/** Core covers every topic, so it fills in where the target exams have nothing on these. */
+export function questionsOnTopics(bank: Question[], targetExams: Exam[], topics: Topic[]) {
+  const targeted = questionsMatching(bank, targetExams, topics);
+  return targeted.length > 0 ? targeted : questionsMatching(bank, ['core'], topics);
+}
 
 export const missedQuestions = (bank: Question[], history: History) =>
   bank.filter(({ id }) => history.get(id)?.correct === false);

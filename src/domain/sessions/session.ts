@@ -88,9 +88,9 @@ export function newRun(plan: SetPlan, id: string, now: number, random: Random): 
 }
 
 /** Leaves out questions that a later release retired. Their answers still count. */
-export const withQuestions = (items: SessionItem[], bank: Map<string, Question>): AskedItem[] =>
+export const withQuestions = (items: SessionItem[], bank: Question[]): AskedItem[] =>
   items.flatMap((item) => {
-    const question = item.drill ?? bank.get(item.questionId);
+    const question = item.drill ?? bank.find(({ id }) => id === item.questionId);
     return question ? [{ ...item, question }] : [];
   });
 
@@ -107,10 +107,6 @@ export const secondsLeft = (deadline: number, now: number) =>
 
 export const isOutOfTime = ({ deadline }: Session, now: number) =>
   deadline !== null && now >= deadline;
-
-/** A set that the user ends early is scored on what was answered. An exam or a timer is not. */
-export const scoresUnanswered = (session: Session, now: number) =>
-  session.kind === 'mock' || isOutOfTime(session, now);
 
 export const sessionTitle = ({ kind, exam }: Pick<Session, 'kind' | 'exam'>) =>
   ['practice', 'drill', 'mock'].includes(kind)

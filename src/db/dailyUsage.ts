@@ -1,0 +1,10 @@
+import { currentUsage, type DailyUsage, type DaysSeen } from '../domain/access/dailyLimit';
+import type { Sql } from './sql';
+
+export async function readUsage(sql: Sql, days: DaysSeen): Promise<DailyUsage> {
+  const [stored] = await sql.getAllAsync<DailyUsage>('SELECT date, answered FROM daily_usage', []);
+  return currentUsage(stored ?? null, days);
+}
+
+export const saveUsage = (sql: Sql, { date, answered }: DailyUsage) =>
+  sql.runAsync('REPLACE INTO daily_usage VALUES (1, ?, ?)', [date, answered]);

@@ -1,0 +1,118 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { newDrill } from '../data/drills';
+import { addAttempts, submitAttempt } from '../db/attempts';
+import { addItems, saveDraftAndFlag } from '../db/sessionItems';
+import { finishSession, savePosition } from '../db/sessions';
+import { patchedAt } from '../domain/lists';
+import { attemptOf, closingOf, gradeDraft, hasUsableDraft } from '../domain/sessions/answers';
+import { askedItem, resumeIndex, type AskedItem, type Run } from '../domain/sessions/session';
+import { useDays } from '../store/days';
+import { useLocked } from '../store/entitlement';
+import { useServices } from '../store/services';
+import { useAction } from './useAction';
+
+const DOUBLE_TAP_MS = 350;
+
+export type Quiz = ReturnType<typeof useQuiz>;
+
+/** Runs a set, a drill, a mock exam or a review. It needs at least one question. */
+export function useQuiz(run: Run<AskedItem>) {
+  const { session } = run;
+  const navigation = useNavigation();
+  const { database, newId } = useServices();
+  const days = useDays();
+  const limited = useLocked('unlimitedAnswers');
+  const action = useAction();
+  const [items, setItems] = useState(run.items);
+  const [index, setIndex] = useState(() => resumeIndex(run));
+  const [refused, setRefused] = useState(false);
+  const movedAt = useRef(-Infinity);
+
+  const item = items[index] as AskedItem;
+  const inExam = session.kind === 'mock' && session.finishedAt === null;
+
+  function edit(patch: Partial<Pick<AskedItem, 'draft' | 'flagged'>>) {
+    setRefused(false);
+    setItems(patchedAt<AskedItem>(items, index, patch));
+    if (!inExam) return;
+    void action.watch(
+      database.write((sql) => saveDraftAndFlag(sql, session.id, { ...item, ...patch })),
+    );
+  }
+
+  async function submit() {
+    const { answer } = gradeDraft(item);
+    if (item.answer) return;
+    if (!answer) return setRefused(true);
+    const attempt = attemptOf(item, answer, {
+      id: newId(),
+      sessionId: session.id,
+      answeredAt: Date.now(),
+    });
+    const stored = await database.write((sql) =>
+      submitAttempt(sql, attempt, limited ? days : null),
+    );
+    if (!stored) return navigation.navigate('Upgrade', { feature: 'unlimitedAnswers' });
+    setItems(patchedAt(items, index, { answer }));
+    void notificationAsync(NotificationFeedbackType[answer.correct ? 'Success' : 'Error']);
+  }
+
+  function goTo(target: number) {
+    const position = items[target]?.position;
+    if (position === undefined) return;
+    setIndex(target);
+    if (inExam) void action.watch(database.write((sql) => savePosition(sql, session.id, position)));
+  }
+
+  /** False when there is no next question. */
+  function next() {
+    // An exam lets a question be passed over, but not by the second half of a double tap.
+    const doubleTap = performance.now() - movedAt.current < DOUBLE_TAP_MS;
+    if (inExam && doubleTap && !item.flagged && !hasUsableDraft(item)) return true;
+    movedAt.current = performance.now();
+    goTo(index + 1);
+    return index + 1 < items.length;
+  }
+
+  async function addDrill() {
+    const question = await newDrill(
+      session.exam,
+      item.question.options ? 'choice' : 'typed',
+      newId(),
+    );
+    const added = askedItem('drill', question, item.position + 1, Math.random);
+    await database.write((sql) => addItems(sql, session.id, [added]));
+    setItems([...items, added]);
+    setIndex(items.length);
+  }
+
+  async function finish() {
+    const { attempts, finishedAt, scoredIds } = closingOf({ session, items }, Date.now(), newId);
+    const scored = await database.write(async (sql) => {
+      await addAttempts(sql, attempts);
+      return finishSession(sql, session, finishedAt, scoredIds);
+    });
+    if (!navigation.isFocused()) return;
+    if (scored) navigation.dispatch(StackActions.replace('Result', { sessionId: session.id }));
+    else navigation.goBack();
+  }
+
+  return {
+    session,
+    items,
+    index,
+    item,
+    inExam,
+    /** Submit was pressed with no usable answer. */
+    refused,
+    action,
+    edit,
+    goTo,
+    next,
+    submit: () => action.run(submit),
+    addDrill: () => action.run(addDrill),
+    finish: () => action.run(finish),
+  };
+}
