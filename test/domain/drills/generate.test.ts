@@ -88,6 +88,38 @@ describe('10,000 drills, each exam and format in turn', () => {
     expectAll(ofKind('reevingLimit', 'partsOfLine'), ({ working }) => !working.lift?.loadLb);
   });
 
+  test.each([
+    ['TSS', 'The front stabilizer is down.'],
+    ['LBT', 'The front bumper jack is set.'],
+  ])('a %s lift over the side states what its 360° chart requires', (exam, condition) => {
+    expectAll(
+      ofKind('chooseChart', 'swingQuadrant').filter(
+        (question) => question.exam === exam && question.stem.includes('over the side'),
+      ),
+      ({ stem }) => stem.includes(condition),
+    );
+  });
+
+  test('an allowed lift is called critical exactly when it is over 75% of gross capacity', () => {
+    expectAll(
+      ofKind('liftMargin', 'percentOfNet', 'percentOfGross', 'greatestRadius', 'shortestBoom'),
+      ({ working: { lift, steps } }) => {
+        const { verdict, percentOfGross } = evaluateLift(chartById(lift.chartId), lift);
+        return (
+          steps.at(-1).includes('critical lift') === (verdict !== 'red' && percentOfGross > 75)
+        );
+      },
+    );
+  });
+
+  test('the shortest boom that works is never just the first one rated at that radius', () => {
+    expectAll(ofKind('shortestBoom'), ({ working: { lift } }) =>
+      chartById(lift.chartId).rows.some(
+        (row) => row.radiusFt === lift.radiusFt && row.boomLengthFt < lift.boomLengthFt,
+      ),
+    );
+  });
+
   test('an unlisted lattice boom is still a whole number of 10 ft inserts', () => {
     expectAll(
       ofKind('betweenBooms', 'betweenBoth').filter(({ exam }) => exam.startsWith('LB')),
@@ -116,6 +148,14 @@ describe('every kind, in each exam and format that it suits', () => {
       expect(generateQuestion(fleet, { ...request, seed: 7 })).toEqual(JSON.parse(stored));
     }
   });
+});
+
+test('the pressure under a pad is never the allowable figure in the stem', () => {
+  const request = { id: 'pad', kind: 'padPressure', exam: 'core', format: 'choice' };
+  const copied = Array.from({ length: 300 }, (_, index) =>
+    generateQuestion(fleet, { ...request, seed: seedNumber(index) }),
+  ).filter(({ stem, options, answerIndex }) => stem.includes(` ${options[answerIndex]}`));
+  expect(copied).toEqual([]);
 });
 
 test.each([0, 1, -1, 2 ** 31 - 1, -(2 ** 31), 2 ** 32 - 1])(

@@ -83,7 +83,7 @@ const unlistedBoom = (style: RadiusStyle, explanation: string) => (job: Job) => 
       cellStep(longer.row),
       `The lower rating governs: ${lb(lower.row.grossLb)}`,
     ],
-    explanation,
+    explanation: `${explanation} Makers differ on unlisted boom lengths, so read your own chart’s notes.`,
     lift: liftAt(lower),
   };
 };
@@ -104,6 +104,6 @@ export const betweenBoth: Kind = {
   method: 'the next longer radius, then the lower neighboring rating',
   draft: unlistedBoom(
     'between',
-    'When neither figure is listed, go to the next longer radius first, then take the lower of the two neighboring columns on that row. Settling for the nearest cell, or the higher column, overrates the crane.',
+    'When neither figure is listed, this chart’s notes call for the next longer radius, then the lower of the two neighboring columns on that row. Settling for the nearest cell can overrate the crane.',
   ),
 };

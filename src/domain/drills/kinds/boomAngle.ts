@@ -88,7 +88,7 @@ export const capacityFromAngle: Kind = {
         cellStep(row),
       ],
       explanation:
-        'A lower boom angle means a longer radius, so an angle between two listings takes the lower one. The higher angle belongs to a shorter radius than the load is really at, and overrates the crane.',
+        'A lower boom angle means a longer radius, so an angle between two listings takes the lower one. The higher angle belongs to a shorter radius than the load is really at, and overrates the crane. Listed angles only approximate the radius, so measure it before a heavy lift.',
       lift: liftAt(spot),
     };
   },

@@ -10,7 +10,14 @@ import { describeSpot, drawSpot, lookupSteps, misreadings, spotAt, type Spot } f
 /** A chart's first note opens with the setup that it rates. */
 const setupOf = (chart: LoadChart) => chart.notes.join(' ').replace(/\. .*/, '');
 
-const describeSetup = (chart: LoadChart) => `The setup: ${setupOf(chart).toLowerCase()}.`;
+/** A truck's 360° ratings also depend on its front jack, so the stem has to say that it is set. */
+function describeSetup(chart: LoadChart): string[] {
+  const frontJack = /with the (front [a-z ]+) (down|set)\./.exec(chart.notes.join(' '));
+  return [
+    `The setup: ${setupOf(chart).toLowerCase()}.`,
+    ...(frontJack ? [`The ${frontJack[1]} is ${frontJack[2]}.`] : []),
+  ];
+}
 
 const ofOneCrane = (charts: LoadChart[]) =>
   new Set(charts.map((each) => each.craneType)).size === 1;
@@ -25,6 +32,11 @@ const quadrantPairs = (charts: LoadChart[]) =>
         .map((circle) => ({ quadrant, circle })),
     );
 
+const whyNotChart = (wrong: LoadChart, right: LoadChart) =>
+  wrong.workArea === '360' && setupOf(wrong) === setupOf(right)
+    ? `It is safe to use, but the “${right.configuration}” chart allows more here.`
+    : `The “${right.configuration}” chart governs this lift.`;
+
 function otherCharts({ random, charts }: Job, { chart, row, radiusFt }: Spot) {
   return shuffled(random, charts)
     .filter((other) => other !== chart)
@@ -32,7 +44,7 @@ function otherCharts({ random, charts }: Job, { chart, row, radiusFt }: Spot) {
     .map((wrong) =>
       slip(
         wrong.row.grossLb,
-        `You read the “${wrong.chart.configuration}” chart. The “${chart.configuration}” chart governs this lift.`,
+        `You read the “${wrong.chart.configuration}” chart. ${whyNotChart(wrong.chart, chart)}`,
       ),
     );
 }
@@ -51,7 +63,7 @@ export const chooseChart: Kind = {
     const misread = misreadings(job, spot);
     return {
       stem: [
-        describeSetup(chart),
+        ...describeSetup(chart),
         chart.workArea === '360'
           ? pickOne(random, ['The lift is over the side.', 'The load will swing over the side.'])
           : `The boom stays directly over the ${chart.workArea} for the whole lift.`,
@@ -96,13 +108,13 @@ export const swingQuadrant: Kind = {
     const where = (spot: Spot) => `over the ${spot === pick ? quadrant.workArea : 'side'}`;
     return {
       stem: [
-        describeSetup(circle),
         describeTask(random, lower.row.grossLb),
+        ...describeSetup(circle),
         `With ${ft(boomLengthFt)} of boom, you pick it ${where(pick)} at a radius of ${ft(pick.radiusFt)}.`,
         set.radiusFt === pick.radiusFt
           ? 'You hold that radius, swing, and set it over the side.'
           : `You boom up to a radius of ${ft(set.radiusFt)} before you swing, and set it over the side at that radius.`,
-        'What gross capacity governs the lift?',
+        'Using the highest rating allowed in each work area, what gross capacity governs the lift?',
       ],
       answer: {
         value: lower.row.grossLb,

@@ -30,6 +30,10 @@ const onCraneStep = (crane: Crane, gear: Gear) =>
 const describeSpares = (gear: Gear) =>
   gear.some((item) => item.key === 'spreader') ? [] : ['The spreader bar was left on the trailer.'];
 
+/** Two slips can share a reason, which is then given once. */
+const withoutRepeats = (messages: string[]) =>
+  [...new Set(messages.flatMap((message) => message.match(/\S[^.]*\./g) ?? []))].join(' ');
+
 export const whichDeductions: Kind = {
   topic: 'deductions',
   domain: 'charts',
@@ -54,7 +58,7 @@ export const whichDeductions: Kind = {
         // Each slip alone and then both, so that the key is not the list most like the rest.
         slips: [[first], [second], [first, second]].map((made) => ({
           text: listOf(crane, made.reduce(miscounted, gear)),
-          message: made.map(({ message }) => message).join(' '),
+          message: withoutRepeats(made.map(({ message }) => message)),
         })),
       },
       steps: [onCraneStep(crane, gear), deductionsStep(gear)],

@@ -21,7 +21,7 @@ function drawOutrigger(random: Random) {
     allowablePsf,
     outriggerLb,
     stem: [
-      `You are ${pickOne(random, ['setting up', 'cribbing the crane'])} to lift a ${load.name} that weighs ${lb(hookLb)}.`,
+      `You are ${pickOne(random, ['setting up', 'laying out pads'])} to lift a ${load.name} that weighs ${lb(hookLb)}.`,
       `With that on the hook, the manufacturer gives a maximum load on one outrigger of ${lb(outriggerLb)}.`,
       `The allowable ground bearing pressure is ${psf(allowablePsf)}.`,
     ],
@@ -68,7 +68,7 @@ export const padArea: Kind = {
       },
       steps: [`The pad carries the whole outrigger load, ${lb(outriggerLb)}`, outrigger.areaStep],
       explanation:
-        'Divide the heaviest outrigger load by what each square foot of ground may carry. Sizing the pad for the load on the hook leaves out the crane’s own weight and its leverage.',
+        'Divide the heaviest outrigger load by what each square foot of ground may carry. Sizing the pad for the load on the hook leaves out the crane’s own weight and its leverage. The pad must also be stiff enough to spread the load over that whole area.',
     };
   },
 };
@@ -90,7 +90,7 @@ export const padSide: Kind = {
     return {
       stem: [
         ...outrigger.stem,
-        'Square pads come in whole feet. What is the side of the smallest one that does not exceed that pressure?',
+        'Square pads come in whole feet. What is the side of the smallest rigid pad that keeps within that pressure?',
       ],
       answer: {
         value: sideFt,
@@ -123,6 +123,8 @@ export const padPressure: Kind = {
     const lengthFt = widthFt + integerBetween(random, 0, 2);
     const onPad = (loadLb: number) => Math.round(bearingPressure(loadLb, widthFt, lengthFt));
     const pressurePsf = onPad(outriggerLb);
+    // The key must not be a figure that can be copied from the stem.
+    if (pressurePsf === allowablePsf) return null;
     return {
       stem: [
         ...outrigger.stem,

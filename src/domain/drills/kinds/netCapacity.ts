@@ -4,6 +4,7 @@ import { pickOne, shuffled } from '../../random';
 import type { Job, Kind } from '../kind';
 import { deductionsOf } from '../scene/gear';
 import {
+  criticalSteps,
   describeRigged,
   drawRigged,
   grossForNet,
@@ -42,7 +43,7 @@ export const netOnBlock: Kind = {
   method: 'net capacity = gross capacity − deductions',
   draft: netQuestion(
     'plain',
-    'The chart figure is gross: it has to carry the block, the rigging and any jib as well as the load. Net capacity is what is left after those come off, so stopping at the chart figure overloads the crane by their weight.',
+    'The chart figure is gross: it has to cover the block, the rigging and any listed jib deduction as well as the load. Net capacity is what is left after those come off, so stopping at the chart figure overrates the crane by that much.',
   ),
 };
 
@@ -93,9 +94,12 @@ export const liftMargin: Kind = {
       },
       steps: [
         ...netSteps(rigged),
-        spareLb > 0
-          ? minusStep('Under net capacity', netLb, load.weightLb)
-          : minusStep('Over net capacity', load.weightLb, netLb),
+        ...(spareLb > 0
+          ? [
+              minusStep('Under net capacity', netLb, load.weightLb),
+              ...criticalSteps(grossLb, gear, load),
+            ]
+          : [`${minusStep('Over net capacity', load.weightLb, netLb)}, so do not lift`]),
       ],
       explanation:
         'Compare the load with net capacity, never with the chart figure. A load can be under the gross rating and still overload the crane once the deductions are counted.',

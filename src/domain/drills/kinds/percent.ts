@@ -5,6 +5,7 @@ import { pickOne } from '../../random';
 import type { Job, Kind } from '../kind';
 import { deductionsOf, deductionsStep, wrongTotals } from '../scene/gear';
 import {
+  criticalSteps,
   describeRigged,
   drawRigged,
   grossLoadSteps,
@@ -21,7 +22,7 @@ const METHODS = {
     formula: 'load ÷ net capacity',
     terms: (loadLb: number, gearLb: number, grossLb: number) => [loadLb, grossLb - gearLb] as const,
     explanation:
-      'Percent of net capacity takes the deductions off the rating and divides the bare load by what is left. Adding them to the load and dividing by the chart figure is the gross method, which reads higher.',
+      'Percent of net capacity takes the deductions off the rating and divides the bare load by what is left. Adding them to the load and dividing by the chart figure is the gross method, which reads higher on any lift under 100% and is the usual figure on a lift plan.',
   },
   gross: {
     formula: '(load + deductions) ÷ gross capacity',
@@ -87,6 +88,7 @@ const percentQuestion = (basis: keyof typeof METHODS) => (job: Job) => {
         ? netSteps(rigged)
         : [...lookupSteps(spot), ...grossLoadSteps(gear, load)]),
       `${division} × 100 = ${percent(round(shown))}, to the nearest ${name}`,
+      ...criticalSteps(grossLb, gear, load),
     ],
     explanation: method.explanation,
     lift: liftAt(spot, gear, loadLb),

@@ -11,7 +11,7 @@ import {
   weightOf,
   type Gear,
 } from '../scene/gear';
-import { grossLoadSteps, liftAt } from '../scene/lift';
+import { criticalSteps, grossLoadSteps, liftAt } from '../scene/lift';
 import { describeLoad, drawLoad, type Load } from '../scene/load';
 import { slip } from '../scene/slips';
 import { cellStep, degrees, drawSpot, rowFrom } from '../scene/spot';
@@ -65,6 +65,7 @@ export const greatestRadius: Kind = {
         `${cellStep(row)}, enough`,
         `${cellStep(beyond)}, too little`,
         `Greatest listed radius: ${ft(row.radiusFt)}`,
+        ...criticalSteps(row.grossLb, gear, load),
       ],
       explanation:
         'Add the deductions to the load, then go down the column to the last rating that covers that total. Comparing the chart with the object’s weight alone can put the load a row too far out.',
@@ -91,15 +92,17 @@ export const shortestBoom: Kind = {
     const faultOf = (boomFt: number) => {
       const cell = governingRow(chart, boomFt, radiusFt);
       if (!cell) return 'has no rating';
-      if (cell.boomAngleDeg < leastDeg) return `stands at only ${degrees(cell.boomAngleDeg)}`;
+      if (cell.boomAngleDeg < leastDeg) {
+        return `stands at ${degrees(cell.boomAngleDeg)}, below the ${degrees(leastDeg)} needed`;
+      }
       return carries(cell, gear, load) ? null : `rates ${shortfall(cell, gear, load)}`;
     };
     const booms = boomLengthsOf(chart);
     const shorter = booms.filter((boomFt) => boomFt < row.boomLengthFt).reverse();
     const longer = booms.filter((boomFt) => boomFt > row.boomLengthFt);
-    if (shorter.length === 0 || booms.find((boomFt) => !faultOf(boomFt)) !== row.boomLengthFt) {
-      return null;
-    }
+    // Unless a shorter boom is rated here, the first figure on the row is the key with no working.
+    if (!shorter.some((boomFt) => governingRow(chart, boomFt, radiusFt))) return null;
+    if (booms.find((boomFt) => !faultOf(boomFt)) !== row.boomLengthFt) return null;
     const verdictOn = (boomFt: number) =>
       `At ${ft(radiusFt)} the ${ft(boomFt)} boom ${faultOf(boomFt) ?? 'works, but a shorter one does too'}`;
     return {
@@ -122,6 +125,7 @@ export const shortestBoom: Kind = {
         ...shorter.slice(0, 1).map(verdictOn),
         `${cellStep(row)} at ${degrees(row.boomAngleDeg)}, enough on both counts`,
         `Shortest listed boom: ${ft(row.boomLengthFt)}`,
+        ...criticalSteps(row.grossLb, gear, load),
       ],
       explanation:
         'Go along the radius row from the shortest boom, and stop at the first cell with both the angle you need and a rating that covers the gross load. A shorter boom may reach the radius and still lie too flat or rate too low.',

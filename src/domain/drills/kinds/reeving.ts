@@ -65,7 +65,7 @@ export const partsOfLine: Kind = {
         `${holdStep(parts, linePullLb)}, enough`,
       ],
       explanation:
-        'Divide everything that hangs on the rope by the line pull, and round up however small the remainder. Rounding down, or leaving out the block and rigging, overloads the rope.',
+        'Divide everything that hangs on the rope by the line pull, and round up however small the remainder. Rounding down, or leaving out the block and rigging, can overload the rope. The chart must still cover the lift at its radius.',
     };
   },
 };

@@ -44,6 +44,9 @@ function legTension({ random }: Job, bridle: Bridle): Draft | null {
       `Each leg’s share: ${formatNumber(load.weightLb)} ÷ 2 = ${lb(shareLb)}`,
       bridle.factorStep,
       `Tension: ${formatNumber(shareLb)} × ${bridle.times} = ${lb(tensionLb)}, to the nearest 10 lb`,
+      ...(bridle.factor > Math.SQRT2
+        ? ['These legs are flatter than 45°: longer slings would lower the tension']
+        : []),
     ],
     explanation: bridle.explanation,
   };

@@ -105,9 +105,11 @@ type Miscount = { drop?: CraneDeduction; add?: CraneDeduction; message: string }
 const isIdle = (gear: Gear, item: CraneDeduction) => item !== gear[0] && item.kind !== 'riggingLb';
 
 function whyItCounts(gear: Gear, item: CraneDeduction): string {
-  if (!isIdle(gear, item)) return 'The crane lifts that weight along with the load.';
+  if (item === gear[0]) return 'The hook in use is part of what the crane lifts.';
+  if (item.key === 'spreader') return 'It hangs from the hook along with the load.';
+  if (!isIdle(gear, item)) return 'The crane lifts their weight along with the load.';
   return item.kind === 'jibLb' || item.key === 'auxHead'
-    ? 'It counts whenever it is on the boom.'
+    ? 'On this chart it counts whenever it is on the boom.'
     : 'It counts even when it hangs idle.';
 }
 

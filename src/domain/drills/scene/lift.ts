@@ -1,5 +1,5 @@
-import { netCapacity } from '../../lift/evaluateLift';
-import { formatNumber, lb } from '../../numbers/format';
+import { CRITICAL_PERCENT, netCapacity } from '../../lift/evaluateLift';
+import { formatNumber, lb, percent } from '../../numbers/format';
 import type { Working } from '../../questions/question';
 import type { Job, WrongFigure } from '../kind';
 import {
@@ -61,6 +61,14 @@ export const grossLoadSteps = (gear: Gear, { weightLb }: Load) => [
   deductionsStep(gear),
   `Gross load: ${formatNumber(weightLb)} + ${formatNumber(weightOf(gear))} = ${lb(weightLb + weightOf(gear))}`,
 ];
+
+/** Keeps a lift that only just passes from reading as routine. */
+export const criticalSteps = (grossLb: number, gear: Gear, { weightLb }: Load) =>
+  (weightLb + weightOf(gear)) * 100 > grossLb * CRITICAL_PERCENT
+    ? [
+        `Load plus deductions is over ${percent(CRITICAL_PERCENT)} of gross capacity: many sites class that as a critical lift`,
+      ]
+    : [];
 
 export const grossForNet = ({ grossLb, gearLb }: Rigged) =>
   slip(grossLb, `You used the gross capacity. The ${lb(gearLb)} of deductions must come off it.`);
