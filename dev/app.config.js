@@ -6,5 +6,5 @@ module.exports = {
   version,
   experiments,
   platforms: ['web'],
-  web: { favicon: '../assets/brand/favicon.png' },
+  web: { favicon: require.resolve('../assets/brand/favicon.png') },
 };

@@ -1,47 +1,94 @@
+import { View } from 'react-native';
 import { FREE_ANSWERS_A_DAY } from '../../domain/access/dailyLimit';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Layout';
-import { Points } from '../ui/Points';
+import { corner, space } from '../../theme/metrics';
+import { PINNED_TEXT_SCALE, TextScaleLimit, themed } from '../../theme/themed';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const PRO = [
-  'Unlimited questions and drills',
-  'Timed mock exams',
-  'Verdicts on every chart',
-  'Lift plans and all field tools',
-  'Every table, and flashcards',
+type Offer = string | boolean;
+
+const OFFERS: [feature: string, free: Offer, pro: Offer][] = [
+  ['Questions and drills', `${FREE_ANSWERS_A_DAY} a day`, 'Unlimited'],
+  ['Calculator verdicts', '2 charts', 'All charts'],
+  ['Mock exams', false, true],
+  ['Lift plans', false, true],
+  ['Wind, pad, rope and checklist tools', false, true],
+  ['Rigging tables and flashcards', false, true],
 ];
 
-const FREE = [
-  `${FREE_ANSWERS_A_DAY} questions a day, with progress`,
-  'Verdicts on two sample charts',
-  'Hand signals and sling angles',
-];
+function OfferCell({ offer, pro }: { offer: Offer; pro?: boolean }) {
+  const styles = useStyles();
+  const spoken = offer === true ? 'Included' : offer || 'Not included';
+  return (
+    <View
+      role="cell"
+      aria-label={`${pro ? 'Pro' : 'Free'}: ${spoken}`}
+      style={[styles.offer, pro && styles.pro]}
+    >
+      {offer === true ? (
+        <Icon name="tick" />
+      ) : (
+        <Text variant="label" tone={pro ? 'accent' : 'neutral'} centered>
+          {offer || '–'}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 export function PlanComparison({ price, trialOpen }: { price: string | null; trialOpen: boolean }) {
+  const styles = useStyles();
+  const offers: typeof OFFERS = [
+    ...OFFERS,
+    ['Price, paid once', 'Free', price ?? 'Set by the store'],
+  ];
   return (
     <>
+      <TextScaleLimit value={PINNED_TEXT_SCALE}>
+        <View role="table" aria-label="Free and Pro" style={styles.table}>
+          <View aria-hidden style={styles.row}>
+            <View style={styles.feature} />
+            <View style={styles.offer}>
+              <Text variant="heading">Free</Text>
+            </View>
+            <View style={[styles.offer, styles.pro, styles.proHeading]}>
+              <Text variant="heading" tone="accent" onSolid>
+                Pro
+              </Text>
+            </View>
+          </View>
+          {offers.map(([feature, free, pro]) => (
+            <View key={feature} accessible role="row" style={[styles.row, styles.ruled]}>
+              <View role="rowheader" style={styles.feature}>
+                <Text variant="label">{feature}</Text>
+              </View>
+              <OfferCell offer={free} />
+              <OfferCell offer={pro} pro />
+            </View>
+          ))}
+        </View>
+      </TextScaleLimit>
       {trialOpen && (
-        <Text variant="small" tone="neutral">
+        <Text tone="neutral">
           The trial opens all of Pro for 3 days and never charges you. Then Pro locks again unless
           you buy it. Your records stay.
         </Text>
       )}
-      <Card look="tinted">
-        <Row>
-          <Text variant="heading" fill>
-            Pro
-          </Text>
-          <Text variant="strong" tone="accent">
-            {price ? `${price} once` : 'One payment'}
-          </Text>
-        </Row>
-        <Points icon="tick" items={PRO} />
-      </Card>
-      <Card>
-        <Text variant="heading">Free</Text>
-        <Points icon="tick" tone="neutral" items={FREE} />
-      </Card>
     </>
   );
 }
+
+const useStyles = themed((colors) => ({
+  table: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: corner.card,
+  },
+  row: { flexDirection: 'row', minHeight: 44 },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  feature: { flex: 1, justifyContent: 'center', paddingLeft: space.md, paddingVertical: space.xs },
+  offer: { width: '24%', alignItems: 'center', justifyContent: 'center' },
+  pro: { width: '30%', backgroundColor: colors.accent.tint },
+  proHeading: { backgroundColor: colors.accent.solid },
+}));

@@ -1,47 +1,41 @@
 import { Text, View } from 'react-native';
-import type { ChartRow, LoadChart } from '../../domain/lift/chart';
+import { boomLengthsOf, type ChartRow, type LoadChart } from '../../domain/lift/chart';
 import { formatNumber } from '../../domain/numbers/format';
+import { space } from '../../theme/metrics';
 import { themed } from '../../theme/themed';
 import { typography } from '../../theme/typography';
-
-export const CELL = { width: 80, height: 48 };
+import { CHART_TEXT_SCALE } from './useChartSizes';
 
 type Props = {
   chart: LoadChart;
-  booms: number[];
   radiusFt: number;
   marked: ChartRow | null;
-  scale: number;
+  cellWidth: number;
+  height: number;
 };
 
 /** One radius across every boom length. Cells are bare text, as a chart has a hundred of them. */
-export function ChartLine({ chart, booms, radiusFt, marked, scale }: Props) {
+export function ChartLine({ chart, radiusFt, marked, cellWidth, height }: Props) {
   const styles = useStyles();
-  const cell = [styles.cell, { width: CELL.width * scale }];
-  const limit = Math.max(1, scale);
+  const rows = chart.rows.filter((row) => row.radiusFt === radiusFt);
   return (
-    <View role="row" style={[styles.line, { height: CELL.height * scale }]}>
-      {booms.map((boom) => {
-        const row = chart.rows.find(
-          (each) => each.boomLengthFt === boom && each.radiusFt === radiusFt,
-        );
+    <View role="row" style={[styles.line, { height }]}>
+      {boomLengthsOf(chart).map((boom) => {
+        const row = rows.find(({ boomLengthFt }) => boomLengthFt === boom);
         const rating = row && formatNumber(row.grossLb) + (row.limit === 'strength' ? '*' : '');
-        const isMarked = row === marked;
-        const spoken = row ? `${rating} lb, ${row.boomAngleDeg}°` : 'blank';
+        const angle = row && `${row.boomAngleDeg.toFixed(1)}°`;
+        const mark = row === marked && styles.marked;
+        const spoken = row ? `${rating} lb, ${angle}${mark ? ', marked' : ''}` : 'blank';
         return (
           <Text
             key={boom}
             role="cell"
-            aria-label={`${boom} ft boom, ${radiusFt} ft radius: ${spoken}${isMarked ? ', marked' : ''}`}
-            maxFontSizeMultiplier={limit}
-            style={isMarked ? [cell, styles.marked] : cell}
+            aria-label={`${boom} ft boom at ${radiusFt} ft: ${spoken}`}
+            maxFontSizeMultiplier={CHART_TEXT_SCALE}
+            style={[styles.cell, mark, { width: cellWidth }]}
           >
             {rating}
-            {row && (
-              <Text maxFontSizeMultiplier={limit} style={[styles.angle, isMarked && styles.marked]}>
-                {`\n${row.boomAngleDeg}°`}
-              </Text>
-            )}
+            {angle && <Text style={[styles.angle, mark]}>{`\n${angle}`}</Text>}
           </Text>
         );
       })}
@@ -53,8 +47,7 @@ const useStyles = themed((colors) => ({
   line: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
   cell: {
     ...typography.label,
-    flexGrow: 1,
-    paddingTop: 4,
+    paddingTop: space.xs,
     textAlign: 'center',
     fontVariant: ['tabular-nums'],
     color: colors.text,

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { craneOf } from '../../data/fleet';
 import type { ChartRow, Crane, LoadChart } from '../../domain/lift/chart';
+import { keysOf } from '../../domain/lists';
 import { lb } from '../../domain/numbers/format';
-import { choicesOf } from '../form/choice';
-import { Segments } from '../form/Segments';
-import { Card } from '../ui/Card';
+import { space, target } from '../../theme/metrics';
+import { Card, TapCard } from '../ui/Card';
 import { FigureRow } from '../ui/Figures';
-import { Stack } from '../ui/Layout';
+import { Icon } from '../ui/Icon';
+import { Columns, Stack } from '../ui/Layout';
 import { Points } from '../ui/Points';
 import { Text } from '../ui/Text';
 import { ChartTable } from './ChartTable';
@@ -41,12 +43,22 @@ export function ChartPanel({ chart, marked }: { chart: LoadChart; marked: ChartR
         {crane.name} · {chart.configuration}
       </Text>
       <ChartTable chart={chart} marked={marked} />
-      <Segments
-        label="More of the chart"
-        choices={choicesOf(PAGES)}
-        value={page}
-        onChange={(chosen) => setPage(chosen === page ? null : chosen)}
-      />
+      <Columns>
+        {keysOf(PAGES).map((each) => (
+          <TapCard
+            key={each}
+            aria-expanded={each === page}
+            look={each === page ? 'tinted' : 'outlined'}
+            onPress={() => setPage(each === page ? null : each)}
+            style={styles.opener}
+          >
+            <Text variant="label" tone="accent" fill>
+              {PAGES[each]}
+            </Text>
+            <Icon name={each === page ? 'less' : 'add'} size={18} />
+          </TapCard>
+        ))}
+      </Columns>
       {page && (
         <Card>
           {page === 'notes' ? (
@@ -59,3 +71,13 @@ export function ChartPanel({ chart, marked }: { chart: LoadChart; marked: ChartR
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  opener: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: target.least,
+    paddingHorizontal: space.md,
+    paddingVertical: 0,
+  },
+});

@@ -1,14 +1,13 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { boomLengthsOf, radiiOf, type ChartRow, type LoadChart } from '../../domain/lift/chart';
 import { ft } from '../../domain/numbers/format';
-import { corner } from '../../theme/metrics';
+import { corner, space } from '../../theme/metrics';
 import { TextScaleLimit, themed } from '../../theme/themed';
 import { Text } from '../ui/Text';
-import { CELL, ChartLine } from './ChartLine';
+import { ChartLine } from './ChartLine';
+import { CHART_TEXT_SCALE, useChartSizes } from './useChartSizes';
 
-const MAX_TEXT_SCALE = 1.5;
-const RADIUS_WIDTH = 58;
 // Half a row shows, so that it is plain that the table scrolls.
 const ROWS_IN_VIEW = 5.5;
 
@@ -17,9 +16,9 @@ type Props = { chart: LoadChart; marked: ChartRow | null };
 /** Scrolls both ways under its pinned boom lengths and radii. */
 export function ChartTable({ chart, marked }: Props) {
   const styles = useStyles();
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const booms = boomLengthsOf(chart);
   const radii = radiiOf(chart);
+  const { radiusWidth, cellWidth, rowHeight, columnsInView } = useChartSizes(booms.length);
   // The rows out of sight follow the first paint.
   const complete = useDeferredValue<LoadChart | null>(chart, null) === chart || marked !== null;
   const drawn = complete ? radii : radii.slice(0, Math.ceil(ROWS_IN_VIEW));
@@ -27,25 +26,20 @@ export function ChartTable({ chart, marked }: Props) {
   const header = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
   const across = useRef<ScrollView>(null);
-  const x = marked ? Math.max(0, booms.indexOf(marked.boomLengthFt) - 0.5) * CELL.width * scale : 0;
-  const y = marked ? Math.max(0, radii.indexOf(marked.radiusFt) - 2) * CELL.height * scale : 0;
+  const x = marked && Math.max(0, booms.indexOf(marked.boomLengthFt) - 1) * cellWidth;
+  const y = marked && Math.max(0, radii.indexOf(marked.radiusFt) - 2) * rowHeight;
   useEffect(() => {
-    if (!marked) return;
+    if (x === null || y === null) return;
     down.current?.scrollTo({ y, animated: false });
     across.current?.scrollTo({ x, animated: false });
-  }, [marked, x, y]);
+  }, [x, y]);
 
-  const radiusSize = { width: RADIUS_WIDTH * scale, height: CELL.height * scale };
+  const radiusCell = [styles.radius, { width: radiusWidth, height: rowHeight }];
   return (
-    <TextScaleLimit value={MAX_TEXT_SCALE}>
+    <TextScaleLimit value={CHART_TEXT_SCALE}>
       <View style={styles.table}>
         <View style={[styles.line, styles.header]}>
-          <Text
-            variant="caption"
-            tone="accent"
-            centered
-            style={{ width: radiusSize.width, flexShrink: 0 }}
-          >
+          <Text variant="caption" tone="accent" style={[styles.centered, { width: radiusWidth }]}>
             Radius
           </Text>
           <ScrollView
@@ -53,20 +47,15 @@ export function ChartTable({ chart, marked }: Props) {
             horizontal
             scrollEnabled={false}
             showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.grow}
           >
             {booms.map((boom) => (
               <Text
                 key={boom}
                 variant="label"
                 tone="accent"
-                style={[styles.boom, { width: CELL.width * scale }]}
+                style={[styles.centered, { width: cellWidth }]}
               >
-                {ft(boom)}
-                {'\n'}
-                <Text variant="caption" tone="accent">
-                  boom
-                </Text>
+                {`${ft(boom)}\nboom`}
               </Text>
             ))}
           </ScrollView>
@@ -74,17 +63,12 @@ export function ChartTable({ chart, marked }: Props) {
         <ScrollView
           ref={down}
           nestedScrollEnabled
-          style={{ height: ROWS_IN_VIEW * radiusSize.height }}
+          style={{ height: ROWS_IN_VIEW * rowHeight }}
           contentContainerStyle={styles.line}
         >
           <View style={styles.radii}>
             {drawn.map((radius) => (
-              <Text
-                key={radius}
-                variant="label"
-                tone="accent"
-                style={[styles.radius, radiusSize, { paddingTop: 13 * scale }]}
-              >
+              <Text key={radius} variant="label" tone="accent" style={radiusCell}>
                 {ft(radius)}
               </Text>
             ))}
@@ -94,26 +78,30 @@ export function ChartTable({ chart, marked }: Props) {
             horizontal
             tabIndex={0}
             bounces={false}
+            snapToInterval={cellWidth}
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) =>
               header.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
             }
-            contentContainerStyle={styles.grow}
           >
-            <View role="table" aria-label="Load chart" style={styles.grow}>
+            <View role="table" aria-label="Load chart">
               {drawn.map((radius) => (
                 <ChartLine
                   key={radius}
                   chart={chart}
-                  booms={booms}
                   radiusFt={radius}
                   marked={marked?.radiusFt === radius ? marked : null}
-                  scale={scale}
+                  cellWidth={cellWidth}
+                  height={rowHeight}
                 />
               ))}
             </View>
           </ScrollView>
         </ScrollView>
+        <Text variant="caption" tone="neutral" style={styles.legend}>
+          Gross lb and boom angle
+          {columnsInView < booms.length && ` · swipe for ${booms.length} booms →`}
+        </Text>
       </View>
     </TextScaleLimit>
   );
@@ -127,9 +115,14 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.card,
   },
   line: { flexDirection: 'row' },
-  grow: { flexGrow: 1 },
-  header: { alignItems: 'center', paddingVertical: 4, backgroundColor: colors.accent.tint },
-  boom: { flexGrow: 1, textAlign: 'center' },
+  header: { alignItems: 'center', paddingVertical: space.xs, backgroundColor: colors.accent.tint },
+  centered: { textAlign: 'center' },
   radii: { backgroundColor: colors.accent.tint },
-  radius: { textAlign: 'center', borderTopWidth: 1, borderColor: colors.line },
+  radius: {
+    paddingTop: space.xs,
+    textAlign: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  legend: { padding: space.xs, textAlign: 'center', backgroundColor: colors.panel },
 }));

@@ -27,7 +27,7 @@ const useStyles = themed((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: target.main,
+    minHeight: target.field,
     paddingVertical: space.sm,
   },
   checkedRow: { borderColor: colors.accent.ink, backgroundColor: colors.accent.tint },

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, Ref } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../theme/icons';
-import { corner, space } from '../../theme/metrics';
+import { corner, space, target } from '../../theme/metrics';
 import { themed } from '../../theme/themed';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -61,7 +61,7 @@ export const useFieldStyles = themed((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 52,
+    minHeight: target.field,
     paddingRight: space.md,
     borderWidth: 1,
     borderColor: colors.outline,

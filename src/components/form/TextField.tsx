@@ -1,4 +1,4 @@
-import { createContext, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { space } from '../../theme/metrics';
 import { TextScaleLimit, themed, usePalette } from '../../theme/themed';
@@ -27,10 +27,12 @@ export function TextField({ label, hint, error, onChange, onSubmit, suffix, ...i
   const [edited, setEdited] = useState(false);
   const shownError = useContext(FormSubmitted) || edited || input.value ? error : undefined;
 
-  function noteFocus(gained: boolean) {
-    setHasFocus(gained);
-    keepInSight(gained ? field.current : null);
-  }
+  // An error that appears under the field has to be in sight too.
+  useEffect(() => {
+    if (!hasFocus) return;
+    keepInSight(field.current);
+    return () => keepInSight(null);
+  }, [hasFocus, keepInSight, shownError]);
 
   return (
     <Field ref={field} label={label} hint={hint} error={shownError}>
@@ -46,8 +48,8 @@ export function TextField({ label, hint, error, onChange, onSubmit, suffix, ...i
             onChange(text);
           }}
           onSubmitEditing={onSubmit}
-          onFocus={() => noteFocus(true)}
-          onBlur={() => noteFocus(false)}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => setHasFocus(false)}
           style={[styles.input, input.multiline && styles.lines]}
         />
         {suffix ? (

@@ -59,7 +59,7 @@ export function LiftSum({ rating, weights, lookup }: Props) {
           <FigureRow
             key={kind}
             label={DEDUCTION_FIELDS[kind].label}
-            value={`− ${lb(weights[kind])}`}
+            value={lb(0 - weights[kind])}
           />
         ))}
         <FigureRow kind="total" label="Net capacity" value={lb(rating.netLb)} />

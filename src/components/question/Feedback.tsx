@@ -11,6 +11,8 @@ import { Notice } from '../ui/Notice';
 import { Points } from '../ui/Points';
 import { Text } from '../ui/Text';
 
+const unitsKeptWithFigures = (step: string) => step.replace(/(\d) (lb|ft)/g, '$1\u00A0$2');
+
 export function Feedback({ item, scrollTo }: { item: AskedItem; scrollTo: boolean }) {
   const { question, answer } = item;
   const navigation = useNavigation();
@@ -31,7 +33,7 @@ export function Feedback({ item, scrollTo }: { item: AskedItem; scrollTo: boolea
         <Text variant="overline" tone="accent" role="heading" aria-level={2}>
           {question.working ? 'Worked solution' : 'Explanation'}
         </Text>
-        {question.working && <Points items={question.working.steps} />}
+        {question.working && <Points items={question.working.steps.map(unitsKeptWithFigures)} />}
         <Text>{question.explanation}</Text>
         <Text variant="small" tone="neutral">
           {question.source}

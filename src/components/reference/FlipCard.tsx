@@ -18,9 +18,11 @@ export function FlipCard({ signal }: { signal: (typeof signals)[number] }) {
   const flipped = flippedId === signal.id;
   const turn = useDerivedValue(() => withTiming(flipped ? 180 : 0));
   const front = useAnimatedStyle(() => ({
+    opacity: turn.get() < 90 ? 1 : 0,
     transform: [{ perspective: 1200 }, { rotateY: `${turn.get()}deg` }],
   }));
   const back = useAnimatedStyle(() => ({
+    opacity: turn.get() < 90 ? 0 : 1,
     transform: [{ perspective: 1200 }, { rotateY: `${turn.get() - 180}deg` }],
   }));
   const face = [StyleSheet.absoluteFill, styles.face];
@@ -55,7 +57,6 @@ export function FlipCard({ signal }: { signal: (typeof signals)[number] }) {
 const useStyles = themed((colors) => ({
   card: { flex: 1 },
   face: {
-    backfaceVisibility: 'hidden',
     borderWidth: 1.5,
     borderColor: colors.line,
     borderRadius: corner.dialog,

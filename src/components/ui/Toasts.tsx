@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { corner, space } from '../../theme/metrics';
+import { corner, space, target } from '../../theme/metrics';
 import { themed } from '../../theme/themed';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -24,13 +24,16 @@ const CONFIG: ToastConfig = {
 };
 
 export function Toasts() {
-  const topOffset = useSafeAreaInsets().top + space.sm;
+  const topOffset = useSafeAreaInsets().top + target.main + space.sm;
   return <Toast config={CONFIG} topOffset={topOffset} visibilityTime={2000} />;
 }
 
 const useStyles = themed((colors) => ({
   pill: {
     maxWidth: '80%',
+    borderWidth: 2,
+    borderColor: colors.page,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: corner.round,

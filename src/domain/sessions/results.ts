@@ -27,7 +27,7 @@ export const itemsToReview = <Item extends SessionItem>(run: Run<Item>, scope: R
     .filter((item) => scope === 'all' || !item.answer?.correct);
 
 export function scoreFinding({ score, count }: Session): Finding {
-  const detail = `${STUDY_TARGET_PERCENT}% is a study target, not the official pass mark`;
+  const detail = `${STUDY_TARGET_PERCENT}% is a study target, not an official pass mark`;
   return percentOf(score, count) >= STUDY_TARGET_PERCENT
     ? { verdict: 'green', title: 'On target', detail }
     : { verdict: 'yellow', title: 'Keep practicing', detail };

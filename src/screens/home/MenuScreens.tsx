@@ -29,7 +29,7 @@ const TOOLS = {
   Pad: {
     icon: 'pad',
     title: 'Outrigger pad',
-    detail: 'Ground pressure and pad size',
+    detail: 'Pressure and pad size',
     feature: 'padCalculator',
   },
   Signals: {
@@ -40,7 +40,7 @@ const TOOLS = {
   Rigging: {
     icon: 'rigging',
     title: 'Rigging reference',
-    detail: 'Sling angles, slings, shackles, hitches',
+    detail: 'Slings, shackles and hitches',
   },
   Checklists: {
     icon: 'checklists',

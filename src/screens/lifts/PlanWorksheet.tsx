@@ -40,12 +40,15 @@ export type PlanParams = { id: string } & LiftFigures & WindFigures;
 export function PlanWorksheet({ id, saved, onSaved }: RecordFormProps<LiftPlan>) {
   const { params } = useRoute<RouteProp<{ Plan: PlanParams }>>();
   const { today } = useDays();
-  const [baseline, setBaseline] = useState(() =>
+  const [draft, setDraft] = useState(() =>
     saved
       ? savedPlanDraft(startingChart(saved), saved)
       : newPlanDraft(startingChart(params), params, today),
   );
-  const [draft, setDraft] = useState(baseline);
+  // Figures brought from another tool are unsaved changes too.
+  const [baseline, setBaseline] = useState(() =>
+    saved ? draft : newPlanDraft(startingChart({}), {}, today),
+  );
   const edit = (change: (current: PlanDraft) => Partial<PlanDraft>) =>
     setDraft((current) => withForcedDecision({ ...current, ...change(current) }));
 
