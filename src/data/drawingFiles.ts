@@ -70,15 +70,15 @@ export const drawingFiles = {
   },
   'sling-angle-60': {
     file: require('../../assets/drawings/sling-angle-60.svg') as number,
-    alt: 'Two equal slings run from one hook to the ends of a level load. Each rises at 60 degrees from horizontal.',
+    alt: 'Two equal slings run from a master link on the hook to the ends of a level load. Each rises at 60 degrees from horizontal.',
   },
   'sling-angle-45': {
     file: require('../../assets/drawings/sling-angle-45.svg') as number,
-    alt: 'Two equal slings run from one hook to the ends of a level load. Each rises at 45 degrees from horizontal.',
+    alt: 'Two equal slings run from a master link on the hook to the ends of a level load. Each rises at 45 degrees from horizontal.',
   },
   'sling-angle-30': {
     file: require('../../assets/drawings/sling-angle-30.svg') as number,
-    alt: 'Two equal slings run from one hook to the ends of a level load. Each rises at 30 degrees from horizontal.',
+    alt: 'Two equal slings run from a master link on the hook to the ends of a level load. Each rises at 30 degrees from horizontal.',
   },
   'rope-clips': {
     file: require('../../assets/drawings/rope-clips.svg') as number,
@@ -86,7 +86,7 @@ export const drawingFiles = {
   },
   'wedge-socket': {
     file: require('../../assets/drawings/wedge-socket.svg') as number,
-    alt: 'A cutaway wedge socket with its wedge narrow end up. The loaded line enters along the sloping side. The short tail leaves along the straight side, directly above the pin.',
+    alt: 'A cutaway wedge socket with its wedge narrow end up. The loaded line bends at the mouth to follow the sloping side. The short, seized tail leaves along the straight side, on a dashed line through the pin.',
   },
   'shackle-loading': {
     file: require('../../assets/drawings/shackle-loading.svg') as number,
@@ -98,7 +98,7 @@ export const drawingFiles = {
   },
   'rope-kink': {
     file: require('../../assets/drawings/rope-kink.svg') as number,
-    alt: 'A wire rope that crosses over itself in a small loop, pulled down tight.',
+    alt: 'A wire rope that twists sharply over itself, where a loop has been pulled so tight that its eye has closed.',
   },
   'rope-birdcage': {
     file: require('../../assets/drawings/rope-birdcage.svg') as number,
@@ -138,7 +138,7 @@ export const drawingFiles = {
   },
   'crane-boom-truck': {
     file: require('../../assets/drawings/crane-boom-truck.svg') as number,
-    alt: 'A boom truck with its boom over the bed and its tires off the ground. Jack 1 is at the front bumper, jack 2 under the crane and jack 4 behind the rear axles. Part 3 is a platform with levers on the truck frame, below the turret. Part 5 is a tapered lattice along the side of the boom.',
+    alt: 'A boom truck with its boom over the bed and its tires off the ground. Jack 1 is at the front bumper, jack 2 under the crane and jack 4 behind the rear axles. Part 3 is a platform on the truck frame, below the turret, where a person stands at a bank of levers. Part 5 is a tapered lattice along the side of the boom.',
   },
   'crane-dimensions': {
     file: require('../../assets/drawings/crane-dimensions.svg') as number,

@@ -21,18 +21,18 @@ export function BlockAgainstTip() {
 export function ThreePartReeving() {
   return (
     <>
-      <path d="M-10,150 220,40 250,84 -10,208Z" fill={palette.orange} />
-      <path d="M206,44 250,30 272,60 256,122 H222Z" fill={palette.steelDark} />
-      <Hook shank={[256, 236]} scale={0.62} outline={2} />
-      <path d="M248,166 H264 L292,184 V224 L270,242 H242 L220,224 V184Z" fill={palette.orange} />
-      <Sheave at={[250, 56]} radius={32} />
-      <Sheave at={[242, 108]} radius={12} />
-      <Sheave at={[256, 206]} radius={26} />
+      <path d="M-10,142 220,36 244,84 -10,204Z" fill={palette.orange} />
+      <path d="M204,42 256,18 280,46 258,112 H216 L202,96Z" fill={palette.steelDark} />
+      <Hook shank={[256, 242]} scale={0.6} outline={2} />
+      <path d="M248,176 H264 L292,194 V232 L270,250 H242 L220,232 V194Z" fill={palette.orange} />
+      <Sheave at={[262, 36]} radius={26} />
+      <Sheave at={[238, 94]} radius={26} />
+      <Sheave at={[256, 215]} radius={26} />
       <path
-        d="M-4,126 237,24.5 A34 34 0 0 1 284,56 V206 A28 28 0 0 1 228,206 V108 A14 14 0 0 1 256,108 V160"
+        d="M-4,122 250.8,10.4 A28 28 0 0 1 290,37 L284,216 A28 28 0 0 1 228.3,219 L210.3,98 A28 28 0 1 1 265.7,98 L257,164"
         strokeWidth={4}
       />
-      <path d="M252,152 H260 L263,172 H249Z" fill={palette.steel} />
+      <path d="M253,161 261,162 262,182 248,180Z" fill={palette.steel} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Ground, GROUND_Y } from '../parts/Ground';
 import { palette } from '../parts/palette';
 import { Tube } from '../parts/Tube';
 import { Cab, Jack, Wheels } from './Carrier';
+import { ControlStation } from './ControlStation';
 import { HookBlock, OverhaulBall, Sheave } from './Tackle';
 import { TelescopicBoom, type BoomPose } from './TelescopicBoom';
 
@@ -106,15 +107,14 @@ export function BoomTruck() {
     <>
       <Ground />
       <rect x={22} y={240} width={330} height={11} fill={palette.slate} />
-      <rect x={204} y={229} width={156} height={11} fill={palette.timber} />
+      <rect x={244} y={229} width={116} height={11} fill={palette.timber} />
       <path d="M30,246 V222 Q30,214 40,213 L72,210 82,184 H120 V246Z" fill={palette.white} />
       <path d="M80,211 87,191 H113 V211Z" fill={palette.blueTint} strokeWidth={1.5} />
       <Wheels xs={[62, 256, 294]} radius={17} />
       <LiftCylinder from={[164, 190]} to={[214, 128]} />
       <path d="M138,198 V156 H158 L170,198Z" fill={palette.orange} />
       <path d="M138,240 V204 H168 V240Z M134,198 H172 V204 H134Z" fill={palette.steel} />
-      <path d="M168,218 H184 V232 H168Z M168,252 H202 V257 H168Z" fill={palette.steelLight} />
-      <path d="M173,218 l2,-9 M178,218 l3,-9 M183,218 l4,-8 M200,252 V214" />
+      <ControlStation at={[168, 240]} />
       <Jack x={22} top={238} />
       <Jack x={146} top={228} />
       <Jack x={334} top={241} />
@@ -126,7 +126,7 @@ export function BoomTruck() {
       </TelescopicBoom>
       <Callout number={1} at={[22, 182]} to={[22, 246]} />
       <Callout number={2} at={[108, 266]} to={[146, 250]} />
-      <Callout number={3} at={[230, 196]} to={[180, 225]} />
+      <Callout number={3} at={[204, 266]} to={[184, 229]} />
       <Callout number={4} at={[378, 256]} to={[334, 254]} />
       <Callout number={5} at={[262, 146]} to={[234, 110]} />
     </>

@@ -22,7 +22,7 @@ export const craneDrawings: Drawing[] = [
   },
   {
     id: 'crane-boom-truck',
-    alt: 'A boom truck with its boom over the bed and its tires off the ground. Jack 1 is at the front bumper, jack 2 under the crane and jack 4 behind the rear axles. Part 3 is a platform with levers on the truck frame, below the turret. Part 5 is a tapered lattice along the side of the boom.',
+    alt: 'A boom truck with its boom over the bed and its tires off the ground. Jack 1 is at the front bumper, jack 2 under the crane and jack 4 behind the rear axles. Part 3 is a platform on the truck frame, below the turret, where a person stands at a bank of levers. Part 5 is a tapered lattice along the side of the boom.',
     element: <BoomTruck />,
   },
   {

@@ -79,3 +79,34 @@ export function Load({ lugY, halfWidth }: LoadProps) {
     />
   );
 }
+
+type BridleProps = { lugY: number; halfSpan: number; degrees: number };
+
+/** Two legs that rise from a load at `degrees` from horizontal to a master link on the hook. */
+export function Bridle({ lugY, halfSpan, degrees }: BridleProps) {
+  const eyeOffset = 6;
+  const eyeY = lugY - (halfSpan - eyeOffset) * Math.tan((degrees * Math.PI) / 180);
+  const saddle: Point = [200, eyeY - 39];
+  const link = { width: 4.5, color: palette.steelLight, cap: 'butt' } as const;
+  const legs = [-1, 1].map((side): { from: Point; to: Point } => ({
+    from: [200 + side * eyeOffset, eyeY],
+    to: [200 + side * halfSpan, lugY],
+  }));
+  const eyes = (nearHalfOnly: boolean) =>
+    legs.map(({ from, to }) => (
+      <Eye key={to[0]} at={from} degrees={heading(from, to)} nearHalfOnly={nearHalfOnly} />
+    ));
+  return (
+    <>
+      {legs.map((leg) => (
+        <Leg key={leg.to[0]} {...leg} />
+      ))}
+      {eyes(false)}
+      <Tube d={`M${saddle} a15 15 0 0 1 15,15 v20 a15 15 0 0 1 -15,15`} {...link} />
+      <CraneHook saddle={saddle} eyes={[]} />
+      <Tube d={`M${saddle} a15 15 0 0 0 -15,15 v20 a15 15 0 0 0 15,15`} {...link} />
+      {eyes(true)}
+      <Load lugY={lugY} halfWidth={halfSpan + 22} />
+    </>
+  );
+}

@@ -55,20 +55,20 @@ export function ReversedWedgeSocket() {
   return (
     <>
       <path
-        d="M146,92 H208 L258,196 Q262,222 232,232 L196,244 V264 A28 28 0 0 1 140,264 V200Z"
+        d="M142,116 H222 L266,186 Q282,226 236,250 L194,260 V270 A26 26 0 0 1 142,270Z"
         fill={palette.steelDark}
       />
-      <path d="M158,92 H196 L245,194 Q246,224 200,226 Q158,224 158,200Z" fill={palette.slate} />
-      <Cable d="M140,14 Q168,58 168,92 V184 C168,226 244,222 228,182 L186,94 Q184,88 184,80 V-10" />
-      <path d="M178,108 217,184 C226,208 178,212 178,184Z" fill={palette.orange} />
+      <path d="M158,116 H208 L255,191 Q264,242 204,244 Q158,242 158,200Z" fill={palette.slate} />
+      <Cable d="M168,36 V196 C168,248 264,240 240,186 L198,118 V-10" />
+      <path d="M178,122 H189 L231,190 C248,228 178,234 178,196Z" fill={palette.orange} />
       <path
-        transform="translate(144,20) rotate(60)"
-        d="M-6,-9 H10 V9 H-6Z M-2,-9 V9 M2,-9 V9 M6,-9 V9"
+        d="M159,36 h18 v20 h-18Z m0,4 h18 m-18,4 h18 m-18,4 h18 m-18,4 h18"
         fill={palette.steelDark}
         strokeWidth={1.2}
       />
-      <circle cx={168} cy={264} r={13} fill={palette.steelLight} />
-      <Arrow from={[216, 62]} to={[216, 12]} />
+      <circle cx={168} cy={270} r={13} fill={palette.steelLight} />
+      <Guide from={[168, 6]} to={[168, 294]} />
+      <Arrow from={[230, 62]} to={[230, 12]} />
     </>
   );
 }

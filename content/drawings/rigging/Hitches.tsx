@@ -1,7 +1,6 @@
 import { heading, polyline, step, type Point } from '../parts/geometry';
 import { palette } from '../parts/palette';
-import { Tube } from '../parts/Tube';
-import { CraneHook, Eye, EYE_LENGTH, Leg, Load, SlingRope } from './Gear';
+import { Bridle, CraneHook, Eye, EYE_LENGTH, Leg, Load, SlingRope } from './Gear';
 
 const SADDLE: Point = [200, 74];
 const PIPE: Point = [200, 240];
@@ -69,23 +68,5 @@ export function BasketHitch() {
 }
 
 export function BridleHitch() {
-  const legs: { from: Point; to: Point }[] = [
-    { from: [196, 111], to: [116, 240] },
-    { from: [204, 111], to: [284, 240] },
-  ];
-  const link = { width: 4, color: palette.steelLight, cap: 'butt' } as const;
-  return (
-    <>
-      <Tube d="M200,74 C220,74 220,118 200,118" {...link} />
-      <CraneHook saddle={SADDLE} eyes={[]} />
-      <Tube d="M200,74 C180,74 180,118 200,118" {...link} />
-      {legs.map(({ from, to }) => (
-        <g key={to[0]}>
-          <Leg from={from} to={to} />
-          <Eye at={from} degrees={heading(from, to)} />
-        </g>
-      ))}
-      <Load lugY={240} halfWidth={116} />
-    </>
-  );
+  return <Bridle lugY={240} halfSpan={84} degrees={58} />;
 }

@@ -5,7 +5,7 @@ import { AngledSlings, PlumbSlings } from './SlingAngles';
 
 const angledSlings = (degrees: number, halfSpan: number): Drawing => ({
   id: `sling-angle-${degrees}`,
-  alt: `Two equal slings run from one hook to the ends of a level load. Each rises at ${degrees} degrees from horizontal.`,
+  alt: `Two equal slings run from a master link on the hook to the ends of a level load. Each rises at ${degrees} degrees from horizontal.`,
   element: <AngledSlings degrees={degrees} halfSpan={halfSpan} />,
 });
 
@@ -35,8 +35,8 @@ export const riggingDrawings: Drawing[] = [
     alt: 'Two equal slings hang from a lifting beam to the ends of a level load. Each stands at 90 degrees from horizontal.',
     element: <PlumbSlings />,
   },
-  angledSlings(60, 95),
-  angledSlings(45, 140),
+  angledSlings(60, 81),
+  angledSlings(45, 132),
   angledSlings(30, 166),
   {
     id: 'rope-clips',
@@ -45,7 +45,7 @@ export const riggingDrawings: Drawing[] = [
   },
   {
     id: 'wedge-socket',
-    alt: 'A cutaway wedge socket with its wedge narrow end up. The loaded line enters along the sloping side. The short tail leaves along the straight side, directly above the pin.',
+    alt: 'A cutaway wedge socket with its wedge narrow end up. The loaded line bends at the mouth to follow the sloping side. The short, seized tail leaves along the straight side, on a dashed line through the pin.',
     element: <ReversedWedgeSocket />,
   },
   {

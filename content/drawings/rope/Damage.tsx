@@ -1,5 +1,5 @@
 import { Dimension, Guide } from '../parts/Annotations';
-import { heading, place, polyline, spread, step, type Point } from '../parts/geometry';
+import { heading, place, polygon, polyline, spread, step, type Point } from '../parts/geometry';
 import { palette } from '../parts/palette';
 import { Tube } from '../parts/Tube';
 import { Rope, straight, type Course } from './Rope';
@@ -8,19 +8,39 @@ import { RopeSection } from './RopeSection';
 /** A bell curve: 1 at the middle of the damage, falling to 0 away from it. */
 const bell = (offset: number, width: number) => Math.exp(-((offset / width) ** 2));
 
-const KINK_LENGTH = 700;
+const KINK_LENGTH = 600;
+const KINKED_ROPE_RADIUS = 22;
 
+/** The curve of a looped rod under tension, sized so that the eye of the loop has closed. */
 function kinkCenterline(along: number): Point {
   const offset = along - KINK_LENGTH / 2;
-  return [200 + offset * (0.62 - 1.6 * bell(offset, 132)), 212 - 128 * bell(offset, 112)];
+  const size = 2 * KINKED_ROPE_RADIUS;
+  return [
+    200 + offset - 2 * size * Math.tanh(offset / size),
+    192 - (2 * size) / Math.cosh(offset / size),
+  ];
 }
 
 export function Kink() {
   const course: Course = (along, across) => {
     const at = kinkCenterline(along);
-    return step(at, heading(at, kinkCenterline(along + 1)) + 90, across * 19);
+    return step(at, heading(at, kinkCenterline(along + 1)) + 90, across * KINKED_ROPE_RADIUS);
   };
-  return <Rope course={course} pitch={31} length={KINK_LENGTH} />;
+  // Shadows beside the near part show that the rope crosses itself and is not just a lump.
+  const shadow = (side: number, from: number, to: number) => {
+    const places = spread(from, to, 15);
+    const depth = (along: number) => 0.4 * Math.sin((Math.PI * (along - from)) / (to - from));
+    return polygon(
+      ...places.map((along) => course(along, side * 0.92)),
+      ...places.map((along) => course(along, side * (0.92 + depth(along)))).reverse(),
+    );
+  };
+  return (
+    <g transform="translate(-70,-56) scale(1.35)">
+      <Rope course={course} pitch={30} length={KINK_LENGTH} />
+      <path d={shadow(-1, 310, 420) + shadow(1, 350, 416)} fill={palette.ink} stroke="none" />
+    </g>
+  );
 }
 
 /** One loosened strand, `degrees` around the rope from the side facing the viewer. */

@@ -5,7 +5,7 @@ import { CaliperOnFlats, LayLengths } from './Measuring';
 export const ropeDrawings: Drawing[] = [
   {
     id: 'rope-kink',
-    alt: 'A wire rope that crosses over itself in a small loop, pulled down tight.',
+    alt: 'A wire rope that twists sharply over itself, where a loop has been pulled so tight that its eye has closed.',
     element: <Kink />,
   },
   {
