@@ -86,11 +86,19 @@ async function inDevPanel(page, act) {
 export const setStore = (page, name, value) =>
   inDevPanel(page, () => page.getByLabel(`Store ${name}`).selectOption(value));
 
-export const rejectWrites = (page, rejecting) =>
-  inDevPanel(page, () => page.getByLabel('Database rejects writes').setChecked(rejecting));
+export async function rejectWrites(page, rejecting) {
+  await databaseReady(page);
+  await inDevPanel(page, () => page.getByLabel('Database rejects writes').setChecked(rejecting));
+}
 
-export const rowsOf = (page, table) =>
-  page.evaluate((name) => globalThis.previewSql.getAllAsync(`SELECT * FROM ${name}`, []), table);
+export async function rowsOf(page, table) {
+  const rows = await page.evaluate(
+    (name) => globalThis.previewSql.getAllAsync(`SELECT * FROM ${name}`, []),
+    table,
+  );
+  await databaseReady(page);
+  return rows;
+}
 
 const BANNER_COLORS = {
   green: 'rgb(19, 115, 63)',
@@ -104,10 +112,10 @@ export async function expectVerdict(page, color, words) {
   await expect(verdict(page)).toHaveCSS('background-color', BANNER_COLORS[color]);
 }
 
-/** The app has opened its database and finished the write that it makes at launch. */
-export const databaseReady = (page) =>
-  expect
-    .poll(() =>
-      page.evaluate(() => localStorage['hookready.latestDateSeen'] && globalThis.previewSql?.isInTransactionAsync()),
-    )
-    .toBe(false);
+/** The app has made its first write, and none is under way. */
+export async function databaseReady(page) {
+  const idle = async () =>
+    Boolean(localStorage['hookready.latestDateSeen'] && globalThis.previewSql) &&
+    !(await globalThis.previewSql.isInTransactionAsync());
+  await expect.poll(() => page.evaluate(idle)).toBe(true);
+}

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { button, choose, expect, fillIn } from './app';
+import { button, choose, expect, fillIn, launch } from './app';
 
 /** The sample chart's 20,000 lb cell, less 800 lb of deductions. */
 export async function enterSampleLift(page, load) {
@@ -14,13 +14,28 @@ export async function saveNew(page) {
   await expect(button(page, 'Delete')).toBeVisible();
 }
 
+export async function startSamplePlan(page, user) {
+  await launch(page, '/plans/new', user);
+  await enterSampleLift(page, 12000);
+  await fillIn(page, { Title: 'Rooftop unit' });
+}
+
+export const markedCell = (page) => page.getByRole('cell', { name: /, marked$/ });
+
+/** The downloaded image, and the words of the page that it was drawn from. */
 export async function shareImage(page, path) {
+  await page.evaluate(() => {
+    const note = () =>
+      (globalThis.sharedWords ??= /Training lift plan.*/s.exec(document.body.textContent)?.[0]);
+    new MutationObserver(note).observe(document.body, { subtree: true, childList: true });
+  });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Share').click(),
   ]);
+  const words = await page.evaluate(() => globalThis.sharedWords);
   await download.saveAs(path);
-  return { name: download.suggestedFilename(), image: PNG.sync.read(readFileSync(path)) };
+  return { words, image: PNG.sync.read(readFileSync(path)) };
 }
 
 /** How many pixels of exactly this color lie between two heights. */

@@ -1,9 +1,21 @@
 import bank from '../../src/data/questions.json';
-import { button, databaseReady, expect, field, heading, radio, rowsOf, screen, verdict } from './app';
+import {
+  button,
+  databaseReady,
+  expect,
+  field,
+  heading,
+  radio,
+  rowsOf,
+  screen,
+  verdict,
+} from './app';
 
 export const stem = (page) => screen(page).getByRole('heading', { level: 2 }).first();
 export const options = (page) =>
   page.getByRole('radiogroup', { name: 'Options' }).getByRole('radio');
+
+const onward = (page) => button(page, /^(Next|See results)$/);
 
 /** Waits for question `number`, and looks its key up from what the screen shows. */
 export async function shownQuestion(page, number) {
@@ -37,6 +49,7 @@ export async function submitAnswer(page, number, right = true) {
   await enterAnswer(page, question, right);
   await button(page, 'Submit').click();
   await expect(verdict(page)).toHaveText(right ? 'Correct' : 'Wrong');
+  await expect(onward(page)).toBeEnabled();
   return question;
 }
 
@@ -45,7 +58,7 @@ export async function play(page, outcomes) {
   const asked = [];
   for (const right of outcomes) {
     asked.push(await submitAnswer(page, asked.length + 1, right));
-    await button(page, /^(Next|See results)$/).click();
+    await onward(page).click();
   }
   return asked;
 }
@@ -63,4 +76,13 @@ export async function startWith(page, wanted) {
   await button(page, 'Bookmarks, 1').click();
   await expect(stem(page)).toHaveText(question.stem);
   return question;
+}
+
+/** From Home, answers the day's five free questions and returns. */
+export async function spendFreeDay(page) {
+  await button(page, 'Start practice').click();
+  await play(page, [true, true, false, true, true]);
+  await expect(screen(page)).toContainText('4 of 5 correct');
+  await button(page, 'Done').click();
+  await expect(screen(page)).toContainText('0 of 5free');
 }

@@ -1,4 +1,4 @@
-import { answersLeft, type DaysSeen } from '../domain/access/dailyLimit';
+import { freeAnswersLeft, type DaysSeen } from '../domain/access/dailyLimit';
 import type { Attempt } from '../domain/sessions/answers';
 import { readUsage, saveUsage } from './dailyUsage';
 import type { Sql } from './sql';
@@ -26,7 +26,7 @@ export const addAttempts = (sql: Sql, attempts: Attempt[]) =>
 /** Pass the days for a free user. False, with nothing stored, when their answers are used up. */
 export async function submitAttempt(sql: Sql, attempt: Attempt, freeDays: DaysSeen | null) {
   const usage = freeDays && (await readUsage(sql, freeDays));
-  if (usage && answersLeft(usage) === 0) return false;
+  if (usage && freeAnswersLeft(usage) === 0) return false;
   const added = await addAttempts(sql, [attempt]);
   if (usage) await saveUsage(sql, { ...usage, answered: usage.answered + added });
   return true;

@@ -1,5 +1,5 @@
 import { readUsage } from '../db/dailyUsage';
-import { answersLeft } from '../domain/access/dailyLimit';
+import { freeAnswersLeft } from '../domain/access/dailyLimit';
 import { useDays } from '../store/days';
 import { useLocked } from '../store/entitlement';
 import { useLiveQuery } from './useQuery';
@@ -7,5 +7,5 @@ import { useLiveQuery } from './useQuery';
 /** Infinity on trial and Pro. Undefined until a free user's count has been read. */
 export function useAnswersLeft(): number | undefined {
   const usage = useLiveQuery(readUsage, useDays());
-  return useLocked('unlimitedAnswers') ? usage && answersLeft(usage) : Infinity;
+  return useLocked('unlimitedAnswers') ? usage && freeAnswersLeft(usage) : Infinity;
 }

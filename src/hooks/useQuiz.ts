@@ -12,6 +12,7 @@ import { useDays } from '../store/days';
 import { useLocked } from '../store/entitlement';
 import { useServices } from '../store/services';
 import { useAction } from './useAction';
+import { useAnswersLeft } from './useAnswersLeft';
 
 const DOUBLE_TAP_MS = 350;
 
@@ -24,10 +25,12 @@ export function useQuiz(run: Run<AskedItem>) {
   const { database, newId } = useServices();
   const days = useDays();
   const limited = useLocked('unlimitedAnswers');
+  const answersLeft = useAnswersLeft();
   const action = useAction();
   const [items, setItems] = useState(run.items);
   const [index, setIndex] = useState(() => resumeIndex(run));
   const [refused, setRefused] = useState(false);
+  const [storing, setStoring] = useState(false);
   const movedAt = useRef(-Infinity);
 
   const item = items[index] as AskedItem;
@@ -42,21 +45,25 @@ export function useQuiz(run: Run<AskedItem>) {
     );
   }
 
+  // The mark is drawn while the write runs. Next waits for the write, and a failure takes it back.
   async function submit() {
     const { answer } = gradeDraft(item);
     if (item.answer) return;
     if (!answer) return setRefused(true);
-    const attempt = attemptOf(item, answer, {
-      id: newId(),
-      sessionId: session.id,
-      answeredAt: Date.now(),
-    });
-    const stored = await database.write((sql) =>
-      submitAttempt(sql, attempt, limited ? days : null),
-    );
-    if (!stored) return navigation.navigate('Upgrade', { feature: 'unlimitedAnswers' });
+    if (answersLeft === 0) return navigation.navigate('Upgrade', { feature: 'unlimitedAnswers' });
+    const stamp = { id: newId(), sessionId: session.id, answeredAt: Date.now() };
+    const attempt = attemptOf(item, answer, stamp);
+    const settle = (stored: boolean) => {
+      setStoring(false);
+      if (stored)
+        void notificationAsync(NotificationFeedbackType[answer.correct ? 'Success' : 'Error']);
+      else setItems(items);
+    };
     setItems(patchedAt(items, index, { answer }));
-    void notificationAsync(NotificationFeedbackType[answer.correct ? 'Success' : 'Error']);
+    setStoring(true);
+    const write = database.write((sql) => submitAttempt(sql, attempt, limited ? days : null));
+    write.then(settle, () => settle(false));
+    await write;
   }
 
   function goTo(target: number) {
@@ -107,6 +114,7 @@ export function useQuiz(run: Run<AskedItem>) {
     inExam,
     /** Submit was pressed with no usable answer. */
     refused,
+    storing,
     action,
     edit,
     goTo,

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { newDrill } from '../data/drills';
 import { loadQuestionBank } from '../data/questionBank';
+import { readUsage } from '../db/dailyUsage';
 import { readHistory } from '../db/progress';
 import { startRun } from '../db/sessions';
+import { freeAnswersLeft } from '../domain/access/dailyLimit';
 import type { Feature } from '../domain/access/locks';
 import type { Format } from '../domain/drills/kind';
 import type { Exam, Question } from '../domain/questions/question';
@@ -27,7 +29,7 @@ export type Starter = ReturnType<typeof useStartSet>;
 export function useStartSet() {
   const navigation = useNavigation();
   const { database, newId } = useServices();
-  const { today } = useDays();
+  const days = useDays();
   const answersLeft = useAnswersLeft();
   const mocksLocked = useLocked('mockExams');
   const { run, error } = useAction();
@@ -36,15 +38,17 @@ export function useStartSet() {
 
   async function loadLearner() {
     const [bank, history] = await Promise.all([loadQuestionBank(), database.read(readHistory)]);
-    return { bank, history, today, random: Math.random };
+    return { bank, history, today: days.today, random: Math.random };
   }
 
   function start(plan: (allowed: number) => Promise<SetPlan>) {
     // A second tap can land while the quiz is sliding in.
-    if (answersLeft === undefined || !navigation.isFocused()) return;
-    if (answersLeft === 0) return upgrade('unlimitedAnswers');
+    if (!navigation.isFocused()) return;
     void run(async () => {
-      const started = newRun(await plan(answersLeft), newId(), Date.now(), Math.random);
+      const allowed =
+        answersLeft ?? freeAnswersLeft(await database.read((sql) => readUsage(sql, days)));
+      if (allowed === 0) return upgrade('unlimitedAnswers');
+      const started = newRun(await plan(allowed), newId(), Date.now(), Math.random);
       await database.write((sql) => startRun(sql, started));
       navigation.navigate('Quiz', { sessionId: started.session.id });
     });

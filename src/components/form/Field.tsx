@@ -1,4 +1,4 @@
-import type { PropsWithChildren, Ref } from 'react';
+import { useId, type PropsWithChildren, type Ref } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../theme/icons';
 import { corner, space, target } from '../../theme/metrics';
@@ -36,12 +36,14 @@ type PickerFieldProps = FieldProps & {
 export function PickerField(props: PropsWithChildren<PickerFieldProps>) {
   const { shown, icon, open, onPress, children, ...field } = props;
   const styles = useFieldStyles();
+  const pickerId = useId();
   return (
     <Field {...field}>
       <Tap
         role="combobox"
         aria-label={field.label}
         aria-expanded={open}
+        aria-controls={pickerId}
         accessibilityValue={{ text: shown }}
         onPress={onPress}
         style={[styles.box, styles.picker]}
@@ -51,7 +53,11 @@ export function PickerField(props: PropsWithChildren<PickerFieldProps>) {
         </Text>
         <Icon name={icon} tone="neutral" size={20} />
       </Tap>
-      {open && children}
+      {open && (
+        <View id={pickerId} style={styles.opened}>
+          {children}
+        </View>
+      )}
     </Field>
   );
 }
@@ -69,6 +75,7 @@ export const useFieldStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   picker: { paddingLeft: space.md, paddingVertical: space.xs },
+  opened: { marginBottom: -space.xs },
   focused: { borderColor: colors.accent.ink, boxShadow: `0 0 0 1px ${colors.accent.ink}` },
   invalid: { borderColor: colors.red.ink, boxShadow: `0 0 0 1px ${colors.red.ink}` },
 }));

@@ -1,41 +1,37 @@
 import { craneOf } from '../../data/fleet';
 import type { LoadChart } from '../../domain/lift/chart';
-import { partsOfLineFor, type LiftInput } from '../../domain/lift/evaluateLift';
-import { farthestRadius, heaviestGreenLoad } from '../../domain/lift/reach';
-import { countOf, ft, lb } from '../../domain/numbers/format';
+import type { LiftInput } from '../../domain/lift/evaluateLift';
+import { farthestRadius, heaviestGreenLoad, reevingNeeded } from '../../domain/lift/reach';
+import { formatNumber, ft, lb } from '../../domain/numbers/format';
 import { Card } from '../ui/Card';
 import { FigureRow } from '../ui/Figures';
 
-const orNone = (value: number | null, format: (value: number) => string) =>
-  value === null ? 'None' : format(value);
+const orNone = (value: number | null, format: (value: number) => string, none = 'None') =>
+  value === null ? none : format(value);
+
+type Props = { chart: LoadChart; netLb: number; lift: LiftInput | undefined };
 
 /** What an operator asks next: how much more, and how much farther. */
-export function LiftLimits({
-  chart,
-  lift,
-  netLb,
-}: {
-  chart: LoadChart;
-  lift: LiftInput;
-  netLb: number;
-}) {
-  const { linePullLb, maxParts } = craneOf(chart.craneType).hoist;
-  const parts = partsOfLineFor(lift.loadLb + lift.hookBlockLb + lift.riggingLb, linePullLb);
+export function LiftLimits({ chart, netLb, lift }: Props) {
   return (
     <Card>
       <FigureRow label="Heaviest green load here" value={orNone(heaviestGreenLoad(netLb), lb)} />
-      <FigureRow
-        label="Farthest green radius"
-        value={orNone(farthestRadius(chart, lift, ['green']), ft)}
-      />
-      <FigureRow
-        label="Farthest listed radius for this load"
-        value={orNone(farthestRadius(chart, lift, ['green', 'yellow']), ft)}
-      />
-      <FigureRow
-        label="Reeving needed"
-        value={parts > maxParts ? 'Too heavy' : countOf(parts, 'part')}
-      />
+      {lift && (
+        <>
+          <FigureRow
+            label="Farthest green radius"
+            value={orNone(farthestRadius(chart, lift, ['green']), ft)}
+          />
+          <FigureRow
+            label="Farthest listed radius for this load"
+            value={orNone(farthestRadius(chart, lift, ['green', 'yellow']), ft)}
+          />
+          <FigureRow
+            label="Parts of line needed"
+            value={orNone(reevingNeeded(craneOf(chart.craneType), lift), formatNumber, 'Too many')}
+          />
+        </>
+      )}
     </Card>
   );
 }

@@ -4,9 +4,7 @@ import {
   type LiftWeights,
   type LoadRating,
 } from '../../domain/lift/evaluateLift';
-import { DEDUCTION_FIELDS } from '../../domain/lift/liftDraft';
 import { grossMethodWarning, marginText } from '../../domain/lift/liftWording';
-import { keysOf } from '../../domain/lists';
 import { lb, percent } from '../../domain/numbers/format';
 import { Card } from '../ui/Card';
 import { FigureRow } from '../ui/Figures';
@@ -14,20 +12,8 @@ import { Row, Stack } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { VerdictTag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { CapacityRows } from './CapacityRows';
 import { Gauge } from './Gauge';
-
-type GrossProps = { grossLb: number; lookup: string };
-
-export function GrossCapacity({ grossLb, lookup }: GrossProps) {
-  return (
-    <View>
-      <FigureRow label="Gross capacity" value={lb(grossLb)} />
-      <Text variant="small" tone="accent">
-        {lookup}
-      </Text>
-    </View>
-  );
-}
 
 type Props = { rating: LoadRating; weights: LiftWeights; lookup: string };
 
@@ -54,15 +40,7 @@ export function LiftSum({ rating, weights, lookup }: Props) {
       <Gauge percent={rating.percent} verdict={rating.verdict} />
       {warning && <Notice tone={rating.verdict === 'red' ? 'red' : 'yellow'} text={warning} />}
       <Stack gap="sm">
-        <GrossCapacity grossLb={rating.grossLb} lookup={lookup} />
-        {keysOf(DEDUCTION_FIELDS).map((kind) => (
-          <FigureRow
-            key={kind}
-            label={DEDUCTION_FIELDS[kind].label}
-            value={lb(0 - weights[kind])}
-          />
-        ))}
-        <FigureRow kind="total" label="Net capacity" value={lb(rating.netLb)} />
+        <CapacityRows grossLb={rating.grossLb} lookup={lookup} deductions={weights} />
         <FigureRow label="Load" value={lb(weights.loadLb)} />
         <FigureRow
           kind="aside"

@@ -57,7 +57,7 @@ export function PlanSummary({ plan }: { plan: PlanContent }) {
       </Columns>
       {plan.notes !== '' && (
         <Section title="Notes">
-          <Text>{plan.notes}</Text>
+          <Text variant="small">{plan.notes}</Text>
         </Section>
       )}
       <Disclaimer />

@@ -39,7 +39,7 @@ export function QuizFooter({ quiz, onOverview }: { quiz: Quiz; onOverview(): voi
       )}
       <Button
         label={last && !endless ? 'See results' : 'Next'}
-        disabled={!item.answer}
+        disabled={!item.answer || quiz.storing}
         onPress={last ? afterLast : quiz.next}
       />
     </ButtonPair>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { TOPIC_NAMES } from '../../domain/questions/names';
 import type { Quiz } from '../../hooks/useQuiz';
 import { FormSubmitted } from '../form/TextField';
@@ -13,6 +14,9 @@ export function QuestionView({ quiz }: { quiz: Quiz }) {
   const { question } = item;
   const reviewing = session.finishedAt !== null;
   const revealed = reviewing || item.answer !== null;
+  // The chart's mark follows the feedback by a frame, but never lingers into the next question.
+  const solved = revealed ? question : null;
+  const chartRevealed = useDeferredValue(solved) === question && revealed;
   return (
     <FormSubmitted value={quiz.refused}>
       <Card look="panel">
@@ -26,7 +30,7 @@ export function QuestionView({ quiz }: { quiz: Quiz }) {
         </Text>
       </Card>
       {question.image && <Drawing id={question.image} />}
-      <QuestionChart question={question} revealed={revealed} />
+      <QuestionChart question={question} revealed={chartRevealed} />
       <AnswerInput
         item={item}
         revealed={revealed}

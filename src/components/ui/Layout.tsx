@@ -1,6 +1,7 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/metrics';
+import { TextScaleLimit } from '../../theme/themed';
 
 type Props = ViewProps & { gap?: keyof typeof space; fill?: boolean };
 
@@ -19,8 +20,8 @@ export function Row({ gap = 'sm', fill, wrap, style, ...rest }: Props & { wrap?:
 
 /** Equal columns that stack when the screen is too narrow, or the text too large, for them. */
 export function Columns({ minWidth = 130, children }: PropsWithChildren<{ minWidth?: number }>) {
-  const { fontScale } = useWindowDimensions();
-  const column = [styles.column, { flexBasis: minWidth * fontScale }];
+  const textScale = Math.min(useWindowDimensions().fontScale, useContext(TextScaleLimit));
+  const column = [styles.column, { flexBasis: minWidth * textScale }];
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) => child && <View style={column}>{child}</View>)}

@@ -25,4 +25,5 @@ export function currentUsage(
   };
 }
 
-export const answersLeft = (usage: DailyUsage) => Math.max(0, FREE_ANSWERS_A_DAY - usage.answered);
+export const freeAnswersLeft = (usage: DailyUsage) =>
+  Math.max(0, FREE_ANSWERS_A_DAY - usage.answered);

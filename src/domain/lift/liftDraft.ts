@@ -110,6 +110,7 @@ export function readLift(draft: LiftDraft) {
     outsideChart: radiusFt !== null && row === null,
     /** Known as soon as the radius is, before there is a load. */
     lookup: radiusFt !== null && row ? { radiusFt, row } : null,
+    deductions: readFields(DEDUCTION_FIELDS, draft).values,
     rated: input && result ? { input, result } : null,
   };
 }

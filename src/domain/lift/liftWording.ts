@@ -13,11 +13,15 @@ const BANNERS: Record<Verdict, string> = {
   red: 'OVER CAPACITY — DO NOT LIFT.',
 };
 
-export const liftFinding = (rating: LoadRating): Finding => ({
-  verdict: rating.verdict,
-  title: BANNERS[rating.verdict],
-  detail: rating.percent === null ? NO_NET_CAPACITY : `${percent(rating.percent)} of net capacity`,
-});
+export function liftFinding(rating: LoadRating): Finding {
+  const { verdict } = rating;
+  const caveat = grossMethodWarning(rating) ? ' · critical on many sites' : '';
+  const detail =
+    rating.percent === null
+      ? NO_NET_CAPACITY
+      : `${percent(rating.percent)} of net capacity${caveat}`;
+  return { verdict, title: BANNERS[verdict], detail };
+}
 
 export function whyNoVerdict(draft: LiftDraft, reading: LiftReading) {
   if (reading.outsideChart) return OUTSIDE_CHART;

@@ -48,7 +48,7 @@ export function StatusCard({ starter: { answersLeft, startSet } }: { starter: St
       <Button
         label="Start practice"
         kind="outline"
-        disabled={answersLeft === undefined}
+
         onPress={() =>
           startSet({ kind: 'practice', exam, pool: (bank) => questionsMatching(bank, [exam]) })
         }

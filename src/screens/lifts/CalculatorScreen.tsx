@@ -4,9 +4,10 @@ import { UnlockButton } from '../../components/account/UnlockButton';
 import { ChartPanel } from '../../components/chart/ChartPanel';
 import { SideView } from '../../components/crane/SideView';
 import { Screen } from '../../components/frame/Screen';
+import { CapacityRows } from '../../components/lift/CapacityRows';
 import { LiftFields } from '../../components/lift/LiftFields';
 import { LiftLimits } from '../../components/lift/LiftLimits';
-import { GrossCapacity, LiftSum } from '../../components/lift/LiftSum';
+import { LiftSum } from '../../components/lift/LiftSum';
 import { NEW_RECORD } from '../../components/records/NewRecordButton';
 import { Button } from '../../components/ui/Button';
 import { Card, Section } from '../../components/ui/Card';
@@ -14,6 +15,7 @@ import { Disclaimer } from '../../components/ui/Notice';
 import { VerdictBanner } from '../../components/ui/VerdictBanner';
 import { startingChart } from '../../data/startingChart';
 import { verdictFeature } from '../../domain/access/locks';
+import { netCapacity } from '../../domain/lift/evaluateLift';
 import { figuresOf, liftDraftOf, readLift, type LiftFigures } from '../../domain/lift/liftDraft';
 import { liftFinding, lookupText, whyNoVerdict } from '../../domain/lift/liftWording';
 import { useLocked } from '../../store/entitlement';
@@ -28,6 +30,7 @@ export function CalculatorScreen({ route }: StaticScreenProps<LiftFigures | unde
   const reading = readLift(draft);
   const { lookup } = reading;
   const rated = locked ? null : reading.rated;
+  const deductions = locked ? null : reading.deductions;
   const working = lookup ? lookupText(lookup.radiusFt, lookup.row.radiusFt) : '';
   const noVerdict =
     locked && !reading.outsideChart
@@ -55,11 +58,17 @@ export function CalculatorScreen({ route }: StaticScreenProps<LiftFigures | unde
       {rated && <LiftSum rating={rated.result} weights={rated.input} lookup={working} />}
       {lookup && !rated && (
         <Card>
-          <GrossCapacity grossLb={lookup.row.grossLb} lookup={working} />
+          <CapacityRows grossLb={lookup.row.grossLb} lookup={working} deductions={deductions} />
         </Card>
       )}
       <Disclaimer />
-      {rated && <LiftLimits chart={chart} lift={rated.input} netLb={rated.result.netLb} />}
+      {lookup && deductions && (
+        <LiftLimits
+          chart={chart}
+          netLb={netCapacity(lookup.row.grossLb, deductions)}
+          lift={rated?.input}
+        />
+      )}
       <SideView
         craneType={chart.craneType}
         support={chart.support}
