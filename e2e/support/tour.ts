@@ -168,6 +168,8 @@ async function afterTheTrial({ page, look, visit }) {
 export async function tour(page, inspect) {
   async function look(name, text) {
     if (text) await expect(screen(page)).toContainText(text);
+    // A toast would be judged halfway through its fade.
+    await expect(page.getByText(/^(Saved|Trial started)$/)).toHaveCount(0);
     await inspect(name);
   }
   async function visit(path, text, name) {
