@@ -99,8 +99,7 @@ export function ChartTable({ chart, marked }: Props) {
           </ScrollView>
         </ScrollView>
         <Text variant="caption" tone="neutral" style={styles.legend}>
-          Gross lb and boom angle
-          {columnsInView < booms.length && ` · swipe for ${booms.length} booms →`}
+          Gross lb, boom angle · swipe for more ↓{columnsInView < booms.length && ' →'}
         </Text>
       </View>
     </TextScaleLimit>
@@ -116,7 +115,7 @@ const useStyles = themed((colors) => ({
   },
   line: { flexDirection: 'row' },
   header: { alignItems: 'center', paddingVertical: space.xs, backgroundColor: colors.accent.tint },
-  centered: { textAlign: 'center' },
+  centered: { flexShrink: 0, textAlign: 'center' },
   radii: { backgroundColor: colors.accent.tint },
   radius: {
     paddingTop: space.xs,

@@ -32,7 +32,7 @@ export function TelescopicBoom({
 }
 
 export function LatticeBoom({ lengthFt, lineWidth }: Props) {
-  const bays = 2 * Math.round(lengthFt / 10);
+  const bays = 2 * Math.round(lengthFt / 8);
   const taperFt = 14;
   const chord = 2.4;
   const lacing = Array.from({ length: bays + 1 }, (_, bay) => {

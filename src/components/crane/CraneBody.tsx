@@ -14,6 +14,7 @@ export function CraneBody({ shape, onOutriggers }: { shape: CraneShape; onOutrig
       <Path d={shape.steel} fill={colors.neutral.ink} />
       <Path d={shape.paint} fill={colors.accent.solid} />
       <Path d={shape.glass} fill={colors.accent.tint} />
+      {shape.track && <Path d={shape.track} fill={colors.text} />}
       {onOutriggers && <Path d={jacks.join(' ')} fill={colors.text} />}
       {at.map((x) => (
         <Circle

@@ -20,6 +20,8 @@ type Props = Pick<LoadChart, 'craneType' | 'support'> & {
 
 const BEHIND_AXIS_FT = 25;
 const CYLINDER_PIN_FT = 13;
+const BELOW_GROUND = 16;
+const NARROWEST_VIEW = 270;
 
 /** Drawn in feet, so everything is to scale. Words stay outside: a captured SVG loses its font. */
 export function SideView({ craneType, support, boomLengthFt, radiusFt, height = 220 }: Props) {
@@ -30,8 +32,8 @@ export function SideView({ craneType, support, boomLengthFt, radiusFt, height = 
   const tipX = radiusFt ?? aheadFt + boomLengthFt / 2;
   const { angleDeg, tipHeightFt: tipY } = boomPosition(crane, boomLengthFt, tipX);
 
-  const skyFt = heightFt + boomLengthFt + 2;
-  const point = skyFt / (height - 16);
+  const widthFt = BEHIND_AXIS_FT + Math.max(tipX + 5, BEHIND_AXIS_FT);
+  const point = Math.max((tipY + 4) / (height - BELOW_GROUND), widthFt / NARROWEST_VIEW);
   const hookY = radiusFt === null ? tipY - 8 : Math.min(tipY - 5, 17);
   const { x, y } = shape.boomSupport;
   const pin = CYLINDER_PIN_FT / boomLengthFt;
@@ -49,12 +51,9 @@ export function SideView({ craneType, support, boomLengthFt, radiusFt, height = 
         <Svg
           width="100%"
           height={height}
-          viewBox={[
-            -BEHIND_AXIS_FT,
-            -skyFt,
-            BEHIND_AXIS_FT + boomLengthFt + 8,
-            height * point,
-          ].join(' ')}
+          viewBox={[-BEHIND_AXIS_FT, (BELOW_GROUND - height) * point, widthFt, height * point].join(
+            ' ',
+          )}
         >
           <G transform="scale(1 -1)" strokeWidth={point}>
             <Path d="M-999 0H999" stroke={colors.outline} />

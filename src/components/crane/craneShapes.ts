@@ -7,6 +7,7 @@ export type CraneShape = {
   paint: string;
   glass: string;
   wheels: { at: number[]; radius: number };
+  track?: string;
   outriggersAt: number[];
   /** The gantry top that pendants run from, or the foot of the lift cylinder. */
   boomSupport: { x: number; y: number };
@@ -33,10 +34,11 @@ export const CRANE_SHAPES: Record<CraneType, CraneShape> = {
   },
   LBC: {
     boom: 'lattice',
-    steel: 'M-9 0H9A2 2 0 0 1 9 4H-9A2 2 0 0 1 -9 0Z M-3 4H3V4.8H-3Z M-16 4.8H-11V12H-16Z',
+    steel: 'M-3 4H3V4.8H-3Z M-16 4.8H-11V12H-16Z',
     paint: 'M-11 4.8H6V8L4.8 11.4H-0.5V10H-11Z',
     glass: 'M0.4 7.8H5.1L4.2 10.6H0.4Z',
-    wheels: { at: [-9, -4.5, 0, 4.5, 9], radius: 2 },
+    wheels: { at: [-9, 9], radius: 2 },
+    track: 'M-9 0H9V4H-9Z M-6.5 1.5V2.5H6.5V1.5Z',
     outriggersAt: [],
     boomSupport: { x: -12, y: 22 },
   },

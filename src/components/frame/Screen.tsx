@@ -20,7 +20,7 @@ export function Screen({ title, leading, actions, underTitle, onBack, ...frame }
   const styles = useStyles();
   const navigation = useNavigation();
   const { inTabs } = frame;
-  const header = (
+  const titleBar = (
     <View style={[styles.bar, inTabs && styles.tabBar]}>
       {inTabs ? (
         leading
@@ -37,10 +37,10 @@ export function Screen({ title, leading, actions, underTitle, onBack, ...frame }
     <Frame
       {...frame}
       header={
-        <>
-          {header}
+        <View style={styles.header}>
+          {titleBar}
           {underTitle}
-        </>
+        </View>
       }
     />
   );
@@ -52,8 +52,7 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     minHeight: target.main,
     paddingRight: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
   },
+  header: { borderBottomWidth: 1, borderColor: colors.line },
   tabBar: { paddingLeft: space.lg, gap: space.sm },
 }));

@@ -80,5 +80,5 @@ export function QuizRunner({ run }: { run: LoadedRun }) {
 }
 
 const styles = StyleSheet.create({
-  standing: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  standing: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

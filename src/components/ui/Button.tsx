@@ -25,6 +25,7 @@ export function Button(props: ButtonProps) {
   const tone = disabled && !busy ? 'neutral' : activeTone;
   const colors = usePalette()[tone];
   const solid = kind === 'main';
+  const onSolid = solid && tone !== 'neutral';
   return (
     <Tap
       aria-label={spokenLabel ?? label}
@@ -34,8 +35,8 @@ export function Button(props: ButtonProps) {
       style={[styles.button, styles[kind], solid && { backgroundColor: colors.solid }]}
     >
       {busy && <ActivityIndicator aria-hidden color={solid ? colors.onSolid : colors.ink} />}
-      {icon && !busy && <Icon name={icon} tone={tone} onSolid={solid} size={20} />}
-      <Text variant="strong" tone={tone} onSolid={solid} centered>
+      {icon && !busy && <Icon name={icon} tone={tone} onSolid={onSolid} size={20} />}
+      <Text variant="strong" tone={tone} onSolid={onSolid} centered>
         {label}
       </Text>
     </Tap>

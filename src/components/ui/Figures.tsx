@@ -15,7 +15,7 @@ export function FigureRow({ label, value, kind }: Figure & { kind?: 'total' | 'a
       <Text
         variant={kind ? LABEL_VARIANTS[kind] : 'body'}
         tone={kind === 'total' ? undefined : 'neutral'}
-        fill
+        style={styles.label}
       >
         {label}
       </Text>
@@ -47,8 +47,9 @@ export function FigureTile({ label, value }: Figure) {
 }
 
 const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
+  label: { flexGrow: 1, flexBasis: '50%' },
   total: { borderTopWidth: 1, borderColor: colors.line, paddingTop: space.sm },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  value: { maxWidth: '100%', textAlign: 'right' },
   tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
 }));

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { IconName } from '../../theme/icons';
 import { space } from '../../theme/metrics';
 import { TapCard } from './Card';
@@ -18,9 +18,12 @@ export type LinkCardProps = PropsWithChildren<{
 
 /** Opens another screen. Its children are tags, shown under the detail. */
 export function LinkCard({ title, detail, onPress, icon, locked, children }: LinkCardProps) {
+  const { width, fontScale } = useWindowDimensions();
+  // With large text on a small phone, the words need the icon's room.
+  const roomy = width / fontScale > 240;
   return (
     <TapCard onPress={() => onPress()} style={styles.link}>
-      {icon && <IconTile name={icon} />}
+      {icon && roomy && <IconTile name={icon} />}
       <Stack fill style={styles.words}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" tone="neutral">

@@ -13,6 +13,7 @@ import type { Starter } from '../../hooks/useStartSet';
 import { useEntitlement } from '../../store/entitlement';
 import { useMainExam } from '../../store/profile';
 import { target } from '../../theme/metrics';
+import { PINNED_TEXT_SCALE } from '../../theme/themed';
 
 const ON_BLUE = { tone: 'accent', onSolid: true } as const;
 
@@ -24,12 +25,12 @@ export function StatusCard({ starter: { answersLeft, startSet } }: { starter: St
   const unlimited = answersLeft === Infinity;
   return (
     <Card look="solid">
-      <Row wrap style={styles.top}>
+      <Row>
         <View accessible style={styles.words}>
           <Text {...ON_BLUE} variant="overline">
             {status}
           </Text>
-          <Text {...ON_BLUE} variant="display" maxFontSizeMultiplier={1.5}>
+          <Text {...ON_BLUE} variant="display" maxFontSizeMultiplier={1.1}>
             {unlimited ? 'Unlimited' : `${answersLeft ?? '–'} of ${FREE_ANSWERS_A_DAY}`}
           </Text>
           <Text {...ON_BLUE}>
@@ -38,7 +39,7 @@ export function StatusCard({ starter: { answersLeft, startSet } }: { starter: St
         </View>
         {state !== 'pro' && (
           <Tap onPress={() => navigation.navigate('Upgrade')} style={styles.upgrade}>
-            <Text {...ON_BLUE} variant="strong">
+            <Text {...ON_BLUE} variant="strong" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               Get Pro
             </Text>
             <Icon {...ON_BLUE} name="forward" size={18} />
@@ -58,7 +59,6 @@ export function StatusCard({ starter: { answersLeft, startSet } }: { starter: St
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between' },
-  words: { gap: 2, maxWidth: '100%' },
+  words: { flex: 1, gap: 2 },
   upgrade: { flexDirection: 'row', alignItems: 'center', minHeight: target.least },
 });
