@@ -70,7 +70,7 @@ test('a Pro chart gives a free user gross capacity, and its verdict right after 
   page,
 }) => {
   await launch(page, '/calculator?boomLengthFt=65&radiusFt=30&loadLb=1000', FREE);
-  await choose(page, 'Configuration', 'On rubber, 360°');
+  await choose(page, 'Configuration', 'On rubber, 360° (Pro)');
   await expectVerdict(page, 'none', 'need Pro');
   await expect(figure(page, 'Gross capacity')).toContainText('lb');
   await expect(screen(page)).not.toContainText('Net capacity');

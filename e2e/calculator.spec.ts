@@ -54,10 +54,12 @@ test('a lift that is critical only by the gross method says so', async ({ page }
 
 test('another crane brings its own boom lengths, deductions and result', async ({ page }) => {
   await checkbox(page, /^Main block/).click();
-  await expect(figure(page, 'Net capacity')).toHaveText('18,650 lb');
+  await expect(figure(page, 'Net capacity')).toHaveText('18,150 lb');
   await choose(page, 'Crane type', 'Telescopic fixed cab (TSS)');
-  await expect(picker(page, 'Boom length')).toHaveText('64 ft');
-  await expect(field(page, 'Hook block')).toHaveValue('360');
+  await expect(picker(page, 'Boom length')).toHaveText('Choose');
+  await expectVerdict(page, 'none', 'Choose a boom length');
+  await choose(page, 'Boom length', '64 ft');
+  await expect(field(page, 'Hook block')).toHaveValue('860');
   await expectVerdict(page, 'red', 'OVER CAPACITY');
 });
 

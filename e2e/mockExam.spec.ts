@@ -6,6 +6,7 @@ import {
   heading,
   launch,
   radio,
+  rejectWrites,
   rowsOf,
   screen,
   test,
@@ -81,4 +82,24 @@ test('a specialty mock resumes where it was, and submits itself when time runs o
 
   await page.clock.setFixedTime('2027-03-10T13:00:00Z');
   await expect(screen(page)).toContainText('1 of 28 correct27 not answered');
+});
+
+test('answers whose write failed are stored later, and a mock left behind still ends on time', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime('2027-03-10T12:00:00Z');
+  await startMock(page, 'core');
+  const first = await shownQuestion(page, 1);
+  await rejectWrites(page, true);
+  await enterAnswer(page, first, true);
+  await button(page, 'Next').click();
+  await expect(page.getByRole('alert')).toContainText('Could not store');
+  await rejectWrites(page, false);
+  await enterAnswer(page, await shownQuestion(page, 2), true);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await page.goto('/progress');
+  await expect(screen(page)).toContainText('No questions answered yet');
+  await page.clock.setFixedTime('2027-03-10T13:30:00Z');
+  await expect(button(page, /^Core mock exam/)).toContainText('2 of 95');
 });

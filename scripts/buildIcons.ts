@@ -1,4 +1,3 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -17,9 +16,6 @@ const ICONS: { file: string; size: number; mark: MarkOptions }[] = [
 ];
 
 async function buildIcons() {
-  mkdirSync(BRAND_DIR, { recursive: true });
-  writeFileSync(join(BRAND_DIR, 'mark.svg'), `${renderMark(TILE)}\n`);
-
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const { file, size, mark } of ICONS) {

@@ -2,8 +2,9 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
-// The deck swiper asks for the native animation driver, which only a phone has.
-const BROWSER_ONLY_WARNING = /`useNativeDriver` is not supported/;
+// The deck swiper asks for the native animation driver, which only a phone has. The browser's
+// SQLite reports clearing away a journal file when a page was closed while creating it.
+const BROWSER_ONLY_WARNING = /`useNativeDriver` is not supported|Disassociating file/;
 
 /** Every test also proves that the console stays clean and that no request leaves the app. */
 export const test = base.extend({
@@ -112,7 +113,7 @@ export async function expectVerdict(page, color, words) {
   await expect(verdict(page)).toHaveCSS('background-color', BANNER_COLORS[color]);
 }
 
-/** The app has made its first write, and none is under way. */
+/** The app has opened its database, and no write is under way. */
 export async function databaseReady(page) {
   const idle = async () =>
     Boolean(localStorage['hookready.latestDateSeen'] && globalThis.previewSql) &&

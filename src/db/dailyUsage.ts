@@ -8,3 +8,7 @@ export async function readUsage(sql: Sql, days: DaysSeen): Promise<DailyUsage> {
 
 export const saveUsage = (sql: Sql, { date, answered }: DailyUsage) =>
   sql.runAsync('REPLACE INTO daily_usage VALUES (1, ?, ?)', [date, answered]);
+
+/** Moves a count that a wrong clock dated too late. Any other is left unwritten. */
+export const backdateUsage = (sql: Sql, { date, answered }: DailyUsage) =>
+  sql.runAsync('UPDATE daily_usage SET date = ?1, answered = ?2 WHERE date > ?1', [date, answered]);

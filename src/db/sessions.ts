@@ -1,4 +1,13 @@
-import type { Run, Session } from '../domain/sessions/session';
+import type { Question } from '../domain/questions/question';
+import { closingOf } from '../domain/sessions/answers';
+import {
+  isOutOfTime,
+  withQuestions,
+  type AskedItem,
+  type Run,
+  type Session,
+} from '../domain/sessions/session';
+import { addAttempts } from './attempts';
 import { addItems, dropUnanswered, readItems } from './sessionItems';
 import type { Sql } from './sql';
 import { table } from './table';
@@ -34,12 +43,16 @@ export async function findRun(sql: Sql, sessionId: string): Promise<Run | null> 
   return session && { session, items: await readItems(sql, sessionId) };
 }
 
-/** A new set ends the one before it, scored as it stands. A mock exam neither ends nor is ended. */
+const MAX_OPEN_SETS = 3;
+
+/** Earlier sets stay open, but for untouched ones and the oldest. A timed one runs to its deadline. */
 export async function startRun(sql: Sql, { session, items }: Run) {
+  let kept = 1;
   for (const open of await openSessions(sql)) {
-    if (session.kind !== 'mock' && open.kind !== 'mock') {
-      await finishSession(sql, open, session.startedAt, []);
-    }
+    if (open.deadline !== null) continue;
+    const begun = (await readItems(sql, open.id)).some((item) => item.answer);
+    if (begun && kept < MAX_OPEN_SETS) kept += 1;
+    else await finishSession(sql, open, session.startedAt, []);
   }
   await sessions.save(sql, session);
   await addItems(sql, session.id, items);
@@ -61,4 +74,25 @@ export async function finishSession(
   if (items.length === 0) await sessions.remove(sql, session.id);
   else await sessions.save(sql, { ...session, finishedAt, score, count: items.length });
   return items.length > 0;
+}
+
+export async function closeRun(sql: Sql, run: Run<AskedItem>, now: number, newId: () => string) {
+  const { attempts, finishedAt, scoredIds } = closingOf(run, now, newId);
+  await addAttempts(sql, attempts);
+  return finishSession(sql, run.session, finishedAt, scoredIds);
+}
+
+/** Returns how many there were. */
+export async function closeExpiredRuns(
+  sql: Sql,
+  bank: Question[],
+  now: number,
+  newId: () => string,
+) {
+  const expired = (await openSessions(sql)).filter((session) => isOutOfTime(session, now));
+  for (const session of expired) {
+    const items = withQuestions(await readItems(sql, session.id), bank);
+    await closeRun(sql, { session, items }, now, newId);
+  }
+  return expired.length;
 }

@@ -2,19 +2,19 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { newDrill } from '../data/drills';
-import { addAttempts, submitAttempt } from '../db/attempts';
-import { addItems, saveDraftAndFlag } from '../db/sessionItems';
-import { finishSession, savePosition } from '../db/sessions';
+import { submitAttempt } from '../db/attempts';
+import { addItems } from '../db/sessionItems';
+import { closeRun } from '../db/sessions';
 import { patchedAt } from '../domain/lists';
-import { attemptOf, closingOf, gradeDraft, hasUsableDraft } from '../domain/sessions/answers';
+import { attemptOf, gradeDraft } from '../domain/sessions/answers';
 import { askedItem, resumeIndex, type AskedItem, type Run } from '../domain/sessions/session';
 import { useDays } from '../store/days';
 import { useLocked } from '../store/entitlement';
 import { useServices } from '../store/services';
+import { DOUBLE_TAP_MS } from '../theme/metrics';
 import { useAction } from './useAction';
 import { useAnswersLeft } from './useAnswersLeft';
-
-const DOUBLE_TAP_MS = 350;
+import { useExamSheet } from './useExamSheet';
 
 export type Quiz = ReturnType<typeof useQuiz>;
 
@@ -27,6 +27,7 @@ export function useQuiz(run: Run<AskedItem>) {
   const limited = useLocked('unlimitedAnswers');
   const answersLeft = useAnswersLeft();
   const action = useAction();
+  const storeExam = useExamSheet(run);
   const [items, setItems] = useState(run.items);
   const [index, setIndex] = useState(() => resumeIndex(run));
   const [refused, setRefused] = useState(false);
@@ -37,12 +38,11 @@ export function useQuiz(run: Run<AskedItem>) {
   const inExam = session.kind === 'mock' && session.finishedAt === null;
 
   function edit(patch: Partial<Pick<AskedItem, 'draft' | 'flagged'>>) {
+    const edited = patchedAt<AskedItem>(items, index, patch);
+    movedAt.current = -Infinity;
     setRefused(false);
-    setItems(patchedAt<AskedItem>(items, index, patch));
-    if (!inExam) return;
-    void action.watch(
-      database.write((sql) => saveDraftAndFlag(sql, session.id, { ...item, ...patch })),
-    );
+    setItems(edited);
+    if (inExam) void action.watch(storeExam(edited, item.position));
   }
 
   // The mark is drawn while the write runs. Next waits for the write, and a failure takes it back.
@@ -70,14 +70,13 @@ export function useQuiz(run: Run<AskedItem>) {
     const position = items[target]?.position;
     if (position === undefined) return;
     setIndex(target);
-    if (inExam) void action.watch(database.write((sql) => savePosition(sql, session.id, position)));
+    if (inExam) void action.watch(storeExam(items, position));
   }
 
   /** False when there is no next question. */
   function next() {
     // An exam lets a question be passed over, but not by the second half of a double tap.
-    const doubleTap = performance.now() - movedAt.current < DOUBLE_TAP_MS;
-    if (inExam && doubleTap && !item.flagged && !hasUsableDraft(item)) return true;
+    if (inExam && performance.now() - movedAt.current < DOUBLE_TAP_MS) return true;
     movedAt.current = performance.now();
     goTo(index + 1);
     return index + 1 < items.length;
@@ -96,11 +95,9 @@ export function useQuiz(run: Run<AskedItem>) {
   }
 
   async function finish() {
-    const { attempts, finishedAt, scoredIds } = closingOf({ session, items }, Date.now(), newId);
-    const scored = await database.write(async (sql) => {
-      await addAttempts(sql, attempts);
-      return finishSession(sql, session, finishedAt, scoredIds);
-    });
+    const scored = await database.write((sql) =>
+      closeRun(sql, { session, items }, Date.now(), newId),
+    );
     if (!navigation.isFocused()) return;
     if (scored) navigation.dispatch(StackActions.replace('Result', { sessionId: session.id }));
     else navigation.goBack();

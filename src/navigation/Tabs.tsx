@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/frame/ErrorBoundary';
 import { Icon } from '../components/ui/Icon';
+import { useExpiredSessionClosing } from '../hooks/useExpiredSessionClosing';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { CalculatorsScreen } from '../screens/home/MenuScreens';
 import { usePalette } from '../theme/themed';
@@ -20,6 +21,7 @@ const TAB_ICONS = {
 } as const;
 
 export function Tabs() {
+  useExpiredSessionClosing();
   const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -5,7 +5,7 @@ import type { Purchases } from './purchases/purchases';
 export type DatePickerProps = {
   value: Date;
   onPick(date: Date): void;
-  onCancel(): void;
+  onClose(): void;
 };
 
 export type ImageSharing = {

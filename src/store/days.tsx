@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { readUsage, saveUsage } from '../db/dailyUsage';
+import { backdateUsage, readUsage } from '../db/dailyUsage';
 import type { Sql } from '../db/sql';
 import type { DaysSeen } from '../domain/access/dailyLimit';
 import { dayOf, type Day } from '../domain/calendar';
@@ -15,7 +15,7 @@ export { useDays };
 async function noteFreeDay(sql: Sql, days: DaysSeen): Promise<Day> {
   const usage = await readUsage(sql, days);
   await saveSetting('latestDateSeen', usage.date);
-  await saveUsage(sql, usage);
+  await backdateUsage(sql, usage);
   return usage.date;
 }
 

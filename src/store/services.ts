@@ -2,6 +2,6 @@ import type { Database } from '../db/database';
 import type { Services } from '../services/services';
 import { requiredContext } from './requiredContext';
 
-export type RunningServices = Services & { database: Database };
+type RunningServices = Services & { database: Database };
 
 export const [ServicesProvider, useServices] = requiredContext<RunningServices>('Services');

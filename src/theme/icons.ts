@@ -13,7 +13,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
-import Flame from 'lucide-react-native/icons/flame';
 import Hand from 'lucide-react-native/icons/hand';
 import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
@@ -63,7 +62,6 @@ export const ICONS = {
   overview: LayoutGrid,
   history: Clock,
   resume: Play,
-  streak: Flame,
   date: Calendar,
   share: Share2,
   remove: Trash2,

@@ -5,3 +5,5 @@ export const corner = { chip: 10, card: 14, dialog: 20, round: 999 };
 export const target = { least: 48, field: 52, main: 56 };
 
 export const COLUMN_WIDTH = 640;
+
+export const DOUBLE_TAP_MS = 300;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 
 export const FONT_FILES = {
   'Inter-Regular': require('../../assets/fonts/Inter-Regular.ttf') as number,
@@ -23,3 +23,9 @@ export const typography = StyleSheet.create({
   caption: inter('SemiBold', 12, 16),
   overline: { ...inter('Bold', 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
 });
+
+/** Android limits a font's scale but not its line height's, so that is scaled down to match. */
+export function lineHeightWithin(scaleLimit: number, variant: keyof typeof typography) {
+  const excess = Platform.OS === 'android' ? PixelRatio.getFontScale() / scaleLimit : 1;
+  return excess > 1 && { lineHeight: typography[variant].lineHeight / excess };
+}

@@ -5,7 +5,13 @@ import { readUsage } from '../../src/db/dailyUsage';
 import { findPlan, savePlan } from '../../src/db/liftPlans';
 import { migrate } from '../../src/db/migrations';
 import { readHistory, readStudyDays, readTopicTallies, resetProgress } from '../../src/db/progress';
-import { findRun, finishedSessions, openSessions, startRun } from '../../src/db/sessions';
+import {
+  closeExpiredRuns,
+  findRun,
+  finishedSessions,
+  openSessions,
+  startRun,
+} from '../../src/db/sessions';
 import { generateDrill } from '../../src/domain/drills/generate';
 import { seededRandom } from '../../src/domain/random';
 import { newRun, withQuestions } from '../../src/domain/sessions/session';
@@ -45,13 +51,29 @@ test('the sixth free answer is refused, while Pro answers are not counted', asyn
   expect(await used()).toBe(5);
 });
 
-test('a new set ends the last one as it stood, drops an untouched one and leaves a mock', async () => {
+test('new sets leave timed ones open, drop untouched ones and end the oldest of too many', async () => {
+  for (const number of [2, 3, 4, 5, 6]) {
+    const set = sampleRun(number);
+    await startRun(sql, set);
+    if (number !== 3) await submitAttempt(sql, sampleAttempt(set, 0, true), null);
+  }
+  expect((await openSessions(sql)).map(({ startedAt }) => startedAt)).toEqual([6, 5, 4, 1]);
+  expect(await finishedSessions(sql, 9)).toMatchObject([{ id: 'session-2', score: 1, count: 1 }]);
+});
+
+test('a timed set that runs out elsewhere is scored on all of its questions', async () => {
   await submit(0);
-  await startRun(sql, sampleRun(2, { kind: 'mock' }));
-  await startRun(sql, sampleRun(3));
-  await startRun(sql, sampleRun(4));
-  expect((await openSessions(sql)).map(({ id }) => id)).toEqual(['session-4', 'session-2']);
-  expect(await finishedSessions(sql, 9)).toMatchObject([{ id: 'session-1', score: 1, count: 1 }]);
+  const closeAt = (now) =>
+    closeExpiredRuns(
+      sql,
+      run.items.map((item) => item.question),
+      now,
+      () => 'id',
+    );
+  expect([await closeAt(run.session.deadline - 1), await closeAt(run.session.deadline)]).toEqual([
+    0, 1,
+  ]);
+  expect(await finishedSessions(sql, 9)).toMatchObject([{ score: 1, count: 10 }]);
 });
 
 test('a drill is stored as it was asked, and counts in progress but not as bank coverage', async () => {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { FREE_ANSWERS_A_DAY } from '../../domain/access/dailyLimit';
-import { corner, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 import { PINNED_TEXT_SCALE, TextScaleLimit, themed } from '../../theme/themed';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -22,6 +23,7 @@ function OfferCell({ offer, pro }: { offer: Offer; pro?: boolean }) {
   return (
     <View
       role="cell"
+      collapsable={false}
       aria-label={`${pro ? 'Pro' : 'Free'}: ${spoken}`}
       style={[styles.offer, pro && styles.pro]}
     >
@@ -45,7 +47,7 @@ export function PlanComparison({ price, trialOpen }: { price: string | null; tri
   return (
     <>
       <TextScaleLimit value={PINNED_TEXT_SCALE}>
-        <View role="table" aria-label="Free and Pro" style={styles.table}>
+        <Card look="table" role="table" aria-label="Free and Pro">
           <View aria-hidden style={styles.row}>
             <View style={styles.feature} />
             <View style={styles.offer}>
@@ -66,7 +68,7 @@ export function PlanComparison({ price, trialOpen }: { price: string | null; tri
               <OfferCell offer={pro} pro />
             </View>
           ))}
-        </View>
+        </Card>
       </TextScaleLimit>
       {trialOpen && (
         <Text tone="neutral">
@@ -79,12 +81,6 @@ export function PlanComparison({ price, trialOpen }: { price: string | null; tri
 }
 
 const useStyles = themed((colors) => ({
-  table: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: corner.card,
-  },
   row: { flexDirection: 'row', minHeight: 44 },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   feature: { flex: 1, justifyContent: 'center', paddingLeft: space.md, paddingVertical: space.xs },

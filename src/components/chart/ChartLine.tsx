@@ -3,7 +3,7 @@ import { boomLengthsOf, type ChartRow, type LoadChart } from '../../domain/lift/
 import { formatNumber } from '../../domain/numbers/format';
 import { space } from '../../theme/metrics';
 import { themed } from '../../theme/themed';
-import { typography } from '../../theme/typography';
+import { lineHeightWithin, typography } from '../../theme/typography';
 import { CHART_TEXT_SCALE } from './useChartSizes';
 
 type Props = {
@@ -17,6 +17,7 @@ type Props = {
 /** One radius across every boom length. Cells are bare text, as a chart has a hundred of them. */
 export function ChartLine({ chart, radiusFt, marked, cellWidth, height }: Props) {
   const styles = useStyles();
+  const lineHeight = lineHeightWithin(CHART_TEXT_SCALE, 'label');
   const rows = chart.rows.filter((row) => row.radiusFt === radiusFt);
   return (
     <View role="row" style={[styles.line, { height }]}>
@@ -32,10 +33,10 @@ export function ChartLine({ chart, radiusFt, marked, cellWidth, height }: Props)
             role="cell"
             aria-label={`${boom} ft boom at ${radiusFt} ft: ${spoken}`}
             maxFontSizeMultiplier={CHART_TEXT_SCALE}
-            style={[styles.cell, mark, { width: cellWidth }]}
+            style={[styles.cell, lineHeight, mark, { width: cellWidth }]}
           >
             {rating}
-            {angle && <Text style={[styles.angle, mark]}>{`\n${angle}`}</Text>}
+            {angle && <Text style={[styles.angle, lineHeight, mark]}>{`\n${angle}`}</Text>}
           </Text>
         );
       })}

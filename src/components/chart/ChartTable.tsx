@@ -2,8 +2,9 @@ import { useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { boomLengthsOf, radiiOf, type ChartRow, type LoadChart } from '../../domain/lift/chart';
 import { ft } from '../../domain/numbers/format';
-import { corner, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 import { TextScaleLimit, themed } from '../../theme/themed';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ChartLine } from './ChartLine';
 import { CHART_TEXT_SCALE, useChartSizes } from './useChartSizes';
@@ -37,7 +38,7 @@ export function ChartTable({ chart, marked }: Props) {
   const radiusCell = [styles.radius, { width: radiusWidth, height: rowHeight }];
   return (
     <TextScaleLimit value={CHART_TEXT_SCALE}>
-      <View style={styles.table}>
+      <Card look="table">
         <View style={[styles.line, styles.header]}>
           <Text variant="caption" tone="accent" style={[styles.centered, { width: radiusWidth }]}>
             Radius
@@ -101,18 +102,12 @@ export function ChartTable({ chart, marked }: Props) {
         <Text variant="caption" tone="neutral" style={styles.legend}>
           Gross lb, boom angle · swipe for more ↓{columnsInView < booms.length && ' →'}
         </Text>
-      </View>
+      </Card>
     </TextScaleLimit>
   );
 }
 
 const useStyles = themed((colors) => ({
-  table: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: corner.card,
-  },
   line: { flexDirection: 'row' },
   header: { alignItems: 'center', paddingVertical: space.xs, backgroundColor: colors.accent.tint },
   centered: { flexShrink: 0, textAlign: 'center' },

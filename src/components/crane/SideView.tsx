@@ -47,7 +47,7 @@ export function SideView({ craneType, support, boomLengthFt, radiusFt, height = 
 
   return (
     <Card look="panel" style={styles.card}>
-      <View role="img" aria-label={`Side view of the ${crane.name}`}>
+      <View accessible role="img" aria-label={`Side view of the ${crane.name}`}>
         <Svg
           width="100%"
           height={height}

@@ -21,7 +21,7 @@ const HINTS = {
   diameterIn: 'Nominal size, such as 3/4 or 0.75',
   brokenPerLay: 'A lay is the length in which a strand goes around once',
   brokenPerStrand: 'Within that same lay',
-  diameterLossPct: 'From the nominal size',
+  diameterLossPct: 'Percent below nominal: 0.69 in measured on a 0.75 in rope is 8%',
 };
 
 type Props = {

@@ -18,11 +18,8 @@ export function DateField({ label, value, onChange }: Props) {
     >
       <DatePicker
         value={noonOf(value)}
-        onCancel={() => setOpen(false)}
-        onPick={(date) => {
-          setOpen(false);
-          onChange(dayOf(date));
-        }}
+        onClose={() => setOpen(false)}
+        onPick={(date) => onChange(dayOf(date))}
       />
     </PickerField>
   );

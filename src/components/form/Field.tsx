@@ -4,7 +4,7 @@ import type { IconName } from '../../theme/icons';
 import { corner, space, target } from '../../theme/metrics';
 import { themed } from '../../theme/themed';
 import { Icon } from '../ui/Icon';
-import { Tap } from '../ui/Tap';
+import { Tap, type TapProps } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
@@ -30,16 +30,18 @@ type PickerFieldProps = FieldProps & {
   icon: IconName;
   open: boolean;
   onPress(): void;
+  actions?: Pick<TapProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 };
 
 /** A field that shows a choice, and its children while the user is changing it. */
 export function PickerField(props: PropsWithChildren<PickerFieldProps>) {
-  const { shown, icon, open, onPress, children, ...field } = props;
+  const { shown, icon, open, onPress, actions, children, ...field } = props;
   const styles = useFieldStyles();
   const pickerId = useId();
   return (
     <Field {...field}>
       <Tap
+        {...actions}
         role="combobox"
         aria-label={field.label}
         aria-expanded={open}

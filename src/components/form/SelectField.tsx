@@ -21,6 +21,14 @@ export function SelectField<Value>({ hint, error, ...chooser }: ChooserProps<Val
       hint={hint}
       error={error}
       shown={chooser.choices.find(({ value }) => value === chooser.value)?.label}
+      // VoiceOver sees the library's list as one element, so each choice is also an action.
+      actions={{
+        accessibilityActions: chooser.choices.map(({ label }) => ({ name: label, label })),
+        onAccessibilityAction: ({ nativeEvent }) => {
+          const choice = chooser.choices.find(({ label }) => label === nativeEvent.actionName);
+          if (choice) chooser.onChange(choice.value);
+        },
+      }}
       icon="expand"
       open={open}
       onPress={() => {

@@ -25,7 +25,6 @@ export function SelectList<Value>({
   return (
     <Dropdown
       ref={dropdown}
-      // Centered, so that the last row is in reach wherever the field is.
       mode="modal"
       data={choices.map((choice) => ({ label: choice.label, pick: () => onChange(choice.value) }))}
       labelField="label"
@@ -54,7 +53,6 @@ export function SelectList<Value>({
       renderRightIcon={() => null}
       autoScroll={false}
       inverted={false}
-      maxHeight={440}
       activeColor={colors.accent.tint}
       backgroundColor={colors.scrim}
       style={styles.trigger}
@@ -65,7 +63,11 @@ export function SelectList<Value>({
 
 const useStyles = themed((colors) => ({
   trigger: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0 },
+  // At a fixed height, so that the last row is in reach wherever the field is.
   list: {
+    position: 'absolute',
+    top: 96,
+    maxHeight: 440,
     minWidth: 280,
     overflow: 'hidden',
     borderWidth: 0,

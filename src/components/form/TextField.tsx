@@ -47,6 +47,7 @@ export function TextField({ label, hint, error, onChange, onSubmit, suffix, ...i
             setEdited(true);
             onChange(text);
           }}
+          returnKeyType={input.multiline ? undefined : 'done'}
           onSubmitEditing={onSubmit}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}

@@ -1,4 +1,5 @@
 import { chartsOf, craneOf } from '../../data/fleet';
+import { isLocked, verdictFeature } from '../../domain/access/locks';
 import {
   boomLengthsOf,
   CRANE_TYPES,
@@ -15,9 +16,10 @@ import {
   type LiftDraft,
   type LiftReading,
 } from '../../domain/lift/liftDraft';
-import { radiusRangeText } from '../../domain/lift/liftWording';
+import { radiusRangeText, reevingText } from '../../domain/lift/liftWording';
 import { ft } from '../../domain/numbers/format';
 import { EXAM_NAMES } from '../../domain/questions/names';
+import { useEntitlement } from '../../store/entitlement';
 import { NumberFields } from '../form/NumberFields';
 import { SelectField } from '../form/SelectField';
 import { EquipmentChips } from './EquipmentChips';
@@ -32,6 +34,7 @@ function CraneFields({
   boomLengthFt,
   onEdit,
 }: Pick<LiftDraft, 'chart' | 'boomLengthFt'> & OnEdit) {
+  const tier = useEntitlement().entitlement.state;
   const chooseChart = (next: LoadChart) =>
     onEdit((draft) => withChart(draft, next, craneOf(next.craneType)));
 
@@ -50,7 +53,10 @@ function CraneFields({
       />
       <SelectField
         label="Configuration"
-        choices={chartsOf(chart.craneType).map((value) => ({ value, label: value.configuration }))}
+        choices={chartsOf(chart.craneType).map((value) => ({
+          value,
+          label: value.configuration + (isLocked(verdictFeature(value), tier) ? ' (Pro)' : ''),
+        }))}
         value={chart}
         onChange={chooseChart}
       />
@@ -58,6 +64,11 @@ function CraneFields({
         label="Boom length"
         choices={boomLengthsOf(chart).map((value) => ({ value, label: ft(value) }))}
         value={boomLengthFt}
+        error={
+          boomLengthsOf(chart).includes(boomLengthFt)
+            ? undefined
+            : 'Choose a length that this chart lists'
+        }
         onChange={(length) => onEdit((draft) => ({ ...draft, boomLengthFt: length }))}
       />
     </>
@@ -70,7 +81,10 @@ export function LiftFields({
   onEdit,
 }: { draft: LiftDraft; reading: LiftReading } & OnEdit) {
   const { chart, boomLengthFt, equipment } = draft;
-  const range = `Chart: ${radiusRangeText(chart, boomLengthFt)}`;
+  const range = reading.boomListed ? `Chart: ${radiusRangeText(chart, boomLengthFt)}` : undefined;
+  const reeving = reading.rated
+    ? reevingText(craneOf(chart.craneType), reading.rated.input)
+    : undefined;
   const errors = reading.outsideChart ? { ...reading.errors, radiusFt: range } : reading.errors;
   const type = (field: keyof LiftReading['errors'], text: string) =>
     onEdit((current) => withText(current, field, text));
@@ -81,7 +95,7 @@ export function LiftFields({
         rules={RADIUS_AND_LOAD}
         texts={draft}
         errors={errors}
-        hints={{ radiusFt: range }}
+        hints={{ radiusFt: range, loadLb: reeving }}
         onChange={type}
       />
       <NumberFields

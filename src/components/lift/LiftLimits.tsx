@@ -1,13 +1,12 @@
-import { craneOf } from '../../data/fleet';
 import type { LoadChart } from '../../domain/lift/chart';
 import type { LiftInput } from '../../domain/lift/evaluateLift';
-import { farthestRadius, heaviestGreenLoad, reevingNeeded } from '../../domain/lift/reach';
-import { formatNumber, ft, lb } from '../../domain/numbers/format';
+import { farthestRadius, heaviestGreenLoad } from '../../domain/lift/reach';
+import { ft, lb } from '../../domain/numbers/format';
 import { Card } from '../ui/Card';
 import { FigureRow } from '../ui/Figures';
 
-const orNone = (value: number | null, format: (value: number) => string, none = 'None') =>
-  value === null ? none : format(value);
+const orNone = (value: number | null, format: (value: number) => string) =>
+  value === null ? 'None' : format(value);
 
 type Props = { chart: LoadChart; netLb: number; lift: LiftInput | undefined };
 
@@ -25,10 +24,6 @@ export function LiftLimits({ chart, netLb, lift }: Props) {
           <FigureRow
             label="Farthest listed radius for this load"
             value={orNone(farthestRadius(chart, lift, ['green', 'yellow']), ft)}
-          />
-          <FigureRow
-            label="Parts of line needed"
-            value={orNone(reevingNeeded(craneOf(chart.craneType), lift), formatNumber, 'Too many')}
           />
         </>
       )}

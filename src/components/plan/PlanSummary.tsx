@@ -1,8 +1,13 @@
 import { craneOf } from '../../data/fleet';
 import { formatDay } from '../../domain/calendar';
-import { liftFinding, lookupText } from '../../domain/lift/liftWording';
+import { lookupText } from '../../domain/lift/liftWording';
 import { formatMeasure } from '../../domain/numbers/format';
-import { assessPlan, decisionFinding, type PlanContent } from '../../domain/plans/liftPlan';
+import {
+  assessPlan,
+  decisionFinding,
+  liftInWindFinding,
+  type PlanContent,
+} from '../../domain/plans/liftPlan';
 import { EXAM_NAMES } from '../../domain/questions/names';
 import { SideView } from '../crane/SideView';
 import { LiftSum } from '../lift/LiftSum';
@@ -47,7 +52,7 @@ export function PlanSummary({ plan }: { plan: PlanContent }) {
           </Card>
         </Stack>
         <Stack gap="sm">
-          <VerdictBanner finding={liftFinding(rating)} />
+          <VerdictBanner finding={liftInWindFinding(rating, wind)} />
           <LiftSum
             rating={rating}
             weights={plan}

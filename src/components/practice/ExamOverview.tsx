@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasUsableDraft } from '../../domain/sessions/answers';
@@ -15,6 +16,12 @@ type Props = { quiz: Quiz; countdown: ReactNode; onClose(): void };
 
 export function ExamOverview({ quiz, countdown, onClose }: Props) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  // The phone's Back closes the overview. Only the result may take the exam's place.
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'REPLACE' ? navigation.dispatch(action) : onClose(),
+  );
+
   const { items } = quiz;
   const answered = items.filter(hasUsableDraft);
   const flagged = items.filter((item) => item.flagged).length;

@@ -10,6 +10,7 @@ import { space } from '../../theme/metrics';
 import { Screen } from '../frame/Screen';
 import { QuestionView } from '../question/QuestionView';
 import { Button, IconButton } from '../ui/Button';
+import { AskingButton } from '../ui/Confirmation';
 import { Row, Stack } from '../ui/Layout';
 import { Bar } from '../ui/Meter';
 import { VerdictTag } from '../ui/Tag';
@@ -18,6 +19,12 @@ import { Countdown } from './Countdown';
 import { ExamOverview } from './ExamOverview';
 import { QuizFooter } from './QuizFooter';
 import { TimeUp } from './TimeUp';
+
+const END_PROMPT = {
+  title: 'End this set?',
+  message: 'It is scored on the questions that you have answered.',
+  confirmLabel: 'End set',
+};
 
 export function QuizRunner({ run }: { run: LoadedRun }) {
   const quiz = useQuiz(run);
@@ -63,7 +70,7 @@ export function QuizRunner({ run }: { run: LoadedRun }) {
       {running ? countdown : <VerdictTag {...answerFinding(item)} />}
     </Row>
   );
-  const refusal = quiz.refused && item.question.options ? gradeDraft(item).error : undefined;
+  const refusal = quiz.refused ? gradeDraft(item).error : undefined;
 
   return (
     <Screen
@@ -75,6 +82,14 @@ export function QuizRunner({ run }: { run: LoadedRun }) {
       footer={<QuizFooter quiz={quiz} onOverview={() => setOverview(true)} />}
     >
       <QuestionView quiz={quiz} />
+      {running && !inExam && !endless && index > 0 && !item.answer && (
+        <AskingButton
+          label="End set early"
+          kind="plain"
+          prompt={END_PROMPT}
+          onPress={quiz.finish}
+        />
+      )}
     </Screen>
   );
 }

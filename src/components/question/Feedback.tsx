@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { slipBehind } from '../../domain/questions/grading';
+import { calculatorLiftOf, slipBehind } from '../../domain/questions/grading';
 import type { AskedItem } from '../../domain/sessions/session';
 import { space } from '../../theme/metrics';
 import { KeepInSight } from '../frame/RevealingScroll';
@@ -17,7 +17,7 @@ export function Feedback({ item, scrollTo }: { item: AskedItem; scrollTo: boolea
   const { question, answer } = item;
   const navigation = useNavigation();
   const slip = answer && !answer.correct ? slipBehind(question, answer) : undefined;
-  const lift = question.working?.lift;
+  const lift = calculatorLiftOf(question);
 
   const view = useRef<View>(null);
   const keepInSight = useContext(KeepInSight);

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import Toast from 'react-native-toast-message';
 import type { Task } from '../../db/database';
 import type { Action } from '../../hooks/useAction';
@@ -31,6 +31,9 @@ export function RecordScreen(props: Props) {
   usePreventRemove(unsaved, ({ data }) =>
     deleted.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
+
+  // On iOS, a dialog opened by a cancelled swipe back can freeze the app.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !unsaved }), [navigation, unsaved]);
 
   async function deleteRecord(task: Task<unknown>) {
     await database.write(task);

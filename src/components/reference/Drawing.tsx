@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
   panel: {
     width: '100%',
     maxWidth: 420,
+    maxHeight: 315,
     aspectRatio: 4 / 3,
     alignSelf: 'center',
     overflow: 'hidden',

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { corner, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 import { PINNED_TEXT_SCALE, TextScaleLimit, themed } from '../../theme/themed';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
 type Props = { label: string; headings: string[]; rows: string[][] };
@@ -10,7 +11,7 @@ export function FigureTable({ label, headings, rows }: Props) {
   const align = (column: number) => column > 0 && styles.right;
   return (
     <TextScaleLimit value={PINNED_TEXT_SCALE}>
-      <View role="table" aria-label={label} style={styles.table}>
+      <Card look="table" role="table" aria-label={label}>
         <View role="row" style={[styles.row, styles.headings]}>
           {headings.map((heading, column) => (
             <Text
@@ -41,18 +42,12 @@ export function FigureTable({ label, headings, rows }: Props) {
             ))}
           </View>
         ))}
-      </View>
+      </Card>
     </TextScaleLimit>
   );
 }
 
 const useStyles = themed((colors) => ({
-  table: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: corner.card,
-  },
   row: {
     flexDirection: 'row',
     paddingHorizontal: space.md,

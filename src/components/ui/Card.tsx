@@ -6,7 +6,7 @@ import { Stack } from './Layout';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
-type Look = { look?: 'outlined' | 'panel' | 'tinted' | 'solid' };
+type Look = { look?: 'outlined' | 'panel' | 'tinted' | 'solid' | 'table' };
 
 export function Card({ look = 'outlined', style, ...rest }: ViewProps & Look) {
   const styles = useStyles();
@@ -35,5 +35,6 @@ const useStyles = themed((colors) => ({
   panel: { backgroundColor: colors.panel },
   tinted: { backgroundColor: colors.accent.tint },
   solid: { backgroundColor: colors.accent.solid },
+  table: { padding: 0, gap: 0, overflow: 'hidden', borderWidth: 1, borderColor: colors.line },
   section: { marginTop: space.sm },
 }));

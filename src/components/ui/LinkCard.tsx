@@ -8,7 +8,7 @@ import { Row, Stack } from './Layout';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
-export type LinkCardProps = PropsWithChildren<{
+type LinkCardProps = PropsWithChildren<{
   title: string;
   detail: string;
   onPress(): void;

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { Tone } from '../../theme/palette';
 import { TextScaleLimit, usePalette } from '../../theme/themed';
-import { typography } from '../../theme/typography';
+import { lineHeightWithin, typography } from '../../theme/typography';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -17,12 +17,14 @@ type Props = TextProps & {
 
 export function Text({ variant = 'body', tone, onSolid, figures, centered, fill, ...rest }: Props) {
   const colors = usePalette();
+  const scaleLimit = Math.min(useContext(TextScaleLimit), rest.maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       {...rest}
+      maxFontSizeMultiplier={scaleLimit}
       style={[
         typography[variant],
+        lineHeightWithin(scaleLimit, variant),
         figures && styles.figures,
         centered && styles.centered,
         fill && styles.fill,

@@ -64,6 +64,8 @@ export function completionError(checklist: Checklist): string | undefined {
 
 export function defectFinding(checklist: Checklist): Finding {
   const defects = countWith(checklist, 'defect');
+  if (defects + countWith(checklist, 'ok') === 0)
+    return { verdict: 'yellow', title: 'Nothing inspected' };
   if (defects === 0) return { verdict: 'green', title: 'No defects' };
   return {
     verdict: 'red',

@@ -40,9 +40,7 @@ const FAIL: Finding = {
 export function evaluatePad(pad: Values<typeof PAD_FIELDS>, allowablePsf: number) {
   const pressurePsf = bearingPressure(pad.loadLb, pad.widthFt, pad.lengthFt);
   return {
-    ...minimumPad(pad.loadLb, allowablePsf),
     pressurePsf,
-    allowablePsf,
     finding: pressurePsf <= allowablePsf ? PASS : FAIL,
     // A 48-inch pad typed as 48 would pass on any soil.
     mayBeInches: Math.max(pad.widthFt, pad.lengthFt) > LARGEST_USUAL_SIDE_FT,

@@ -1,5 +1,6 @@
+import { rateLoad } from '../lift/evaluateLift';
 import { fromHundredths, toHundredths } from '../numbers/exact';
-import { lb } from '../numbers/format';
+import { lb, percent } from '../numbers/format';
 import { MAX_LENGTH_FT, MAX_LOAD_LB, type FieldRules, type Values } from '../numbers/readFields';
 import type { Finding } from '../verdict';
 
@@ -54,7 +55,8 @@ function windForce(windMph: number, sailAreaSqFt: number) {
 
 const cease = (detail: string): Finding => ({ verdict: 'red', title: 'CEASE OPERATIONS', detail });
 
-function judgeWind({ windMph, loadLb = 0 }: WindInput, reducedLb: number | null): Finding | null {
+function judgeWind(wind: WindInput, reducedLb: number | null): Finding | null {
+  const { windMph, ratedLb, loadLb = 0 } = wind;
   if (windMph > CEASE_ABOVE_MPH) return cease(`Wind is above ${CEASE_ABOVE_MPH} mph`);
   if (reducedLb === 0) return cease('Wind leaves no capacity');
   if (reducedLb !== null && reducedLb < loadLb) {
@@ -64,7 +66,13 @@ function judgeWind({ windMph, loadLb = 0 }: WindInput, reducedLb: number | null)
     const detail = `Wind is above ${REDUCE_ABOVE_MPH} mph`;
     return { verdict: 'yellow', title: 'REDUCE, PER MANUFACTURER', detail };
   }
-  if (reducedLb === null) return null;
+  if (reducedLb === null || ratedLb === null) return null;
+  const load = { loadLb, hookBlockLb: 0, riggingLb: 0, jibLb: 0 };
+  const inWind = rateLoad(reducedLb, load);
+  if (inWind.verdict !== rateLoad(ratedLb, load).verdict) {
+    const detail = `${percent(inWind.percentOfGross)} of reduced capacity`;
+    return { verdict: 'yellow', title: 'CAUTION — NEAR CAPACITY IN WIND', detail };
+  }
   const detail = `Wind is ${REDUCE_ABOVE_MPH} mph or less`;
   return { verdict: 'green', title: 'WITHIN WIND LIMITS', detail };
 }

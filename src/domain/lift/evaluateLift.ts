@@ -22,7 +22,7 @@ export type LoadRating = {
   critical: boolean;
 };
 
-export type LiftResult = LoadRating & { row: ChartRow };
+type LiftResult = LoadRating & { row: ChartRow };
 
 /** Null when the radius is outside the chart, where there is no capacity and no verdict. */
 export function evaluateLift(

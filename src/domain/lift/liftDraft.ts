@@ -1,4 +1,5 @@
 import { sum } from '../numbers/exact';
+import { formatNumber } from '../numbers/format';
 import {
   MAX_LENGTH_FT,
   MAX_LOAD_LB,
@@ -13,6 +14,7 @@ import {
   governingRow,
   type Crane,
   type CraneDeduction,
+  type DeductionKind,
   type LoadChart,
 } from './chart';
 import { evaluateLift, type LiftInput } from './evaluateLift';
@@ -36,23 +38,19 @@ const LIFT_FIELDS = { ...RADIUS_FIELDS, ...LOAD_FIELDS, ...DEDUCTION_FIELDS };
 /** A lift as it stands in the form. */
 export type LiftDraft = Texts<typeof LIFT_FIELDS> & {
   chart: LoadChart;
+  /** The user's choice, even on a chart that does not list it. There is then no verdict. */
   boomLengthFt: number;
-  /** The entries of the crane's deduction table that fill the deduction fields. */
+  /** The entries of the crane's deduction table that have been added into the fields. */
   equipment: CraneDeduction[];
 };
 
 /** Figures to start a draft from. They may come from an address, so none is trusted. */
 export type LiftFigures = Partial<Record<keyof LiftInput, string | number | null>>;
 
-const nearestBoom = (chart: LoadChart, wantedFt: number) =>
-  boomLengthsOf(chart).reduce((best, length) =>
-    Math.abs(length - wantedFt) < Math.abs(best - wantedFt) ? length : best,
-  );
-
 export const liftDraftOf = (chart: LoadChart, figures: LiftFigures): LiftDraft => ({
   ...textsOf(LIFT_FIELDS, figures),
   chart,
-  boomLengthFt: nearestBoom(chart, Number(figures.boomLengthFt)),
+  boomLengthFt: Number(figures.boomLengthFt ?? boomLengthsOf(chart)[0]),
   equipment: [],
 });
 
@@ -70,16 +68,18 @@ export const withText = (draft: LiftDraft, field: keyof typeof LIFT_FIELDS, text
     : draft.equipment,
 });
 
-/** Typed deductions stay. Those taken from the old crane's table take the new crane's weights. */
+/** Table entries take the new crane's weights. One that it lacks stays in its field, as if typed. */
 export function withChart(draft: LiftDraft, chart: LoadChart, crane: Crane): LiftDraft {
-  const keys = draft.equipment.map(({ key }) => key);
+  const among = (items: CraneDeduction[]) => (item: CraneDeduction) =>
+    items.some(({ key }) => key === item.key);
   return withEquipment(
-    { ...draft, chart, boomLengthFt: nearestBoom(chart, draft.boomLengthFt) },
-    crane.deductions.filter(({ key }) => keys.includes(key)),
+    { ...draft, chart, equipment: draft.equipment.filter(among(crane.deductions)) },
+    crane.deductions.filter(among(draft.equipment)),
   );
 }
 
 export function withEquipmentToggled(draft: LiftDraft, item: CraneDeduction): LiftDraft {
+  if (poundsIn(draft, item.kind) === undefined) return draft;
   // A jib is either stowed or erected.
   const compatible = draft.equipment.filter(
     (other) => other === item || item.kind !== 'jibLb' || other.kind !== 'jibLb',
@@ -87,11 +87,17 @@ export function withEquipmentToggled(draft: LiftDraft, item: CraneDeduction): Li
   return withEquipment(draft, toggled(compatible, item));
 }
 
+const poundsIn = (draft: LiftDraft, kind: DeductionKind) =>
+  readFields({ pounds: DEDUCTION_FIELDS[kind] }, { pounds: draft[kind] }).values?.pounds;
+
+// Entries add to what a field holds. Replacing it would let more gear make a lift lighter.
 function withEquipment(draft: LiftDraft, equipment: CraneDeduction[]): LiftDraft {
   const next = { ...draft, equipment };
   for (const { kind } of [...draft.equipment, ...equipment]) {
-    const weights = equipment.filter((item) => item.kind === kind).map((item) => item.weightLb);
-    next[kind] = weights.length > 0 ? String(sum(weights)) : '';
+    const weightOf = (items: CraneDeduction[]) =>
+      sum(items.filter((item) => item.kind === kind).map((item) => item.weightLb));
+    const pounds = (poundsIn(draft, kind) ?? 0) - weightOf(draft.equipment) + weightOf(equipment);
+    next[kind] = pounds > 0 ? formatNumber(pounds) : '';
   }
   return next;
 }
@@ -103,11 +109,13 @@ export function readLift(draft: LiftDraft) {
   const { values, errors } = readFields(LIFT_FIELDS, draft);
   const radiusFt = readFields(RADIUS_FIELDS, draft).values?.radiusFt ?? null;
   const row = radiusFt === null ? null : governingRow(chart, boomLengthFt, radiusFt);
+  const boomListed = boomLengthsOf(chart).includes(boomLengthFt);
   const input = values && { ...values, chartId: chart.id, boomLengthFt };
   const result = input && evaluateLift(chart, input);
   return {
     errors,
-    outsideChart: radiusFt !== null && row === null,
+    boomListed,
+    outsideChart: boomListed && radiusFt !== null && row === null,
     /** Known as soon as the radius is, before there is a load. */
     lookup: radiusFt !== null && row ? { radiusFt, row } : null,
     deductions: readFields(DEDUCTION_FIELDS, draft).values,

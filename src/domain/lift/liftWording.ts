@@ -1,7 +1,12 @@
-import { ft, lb, percent } from '../numbers/format';
+import { countOf, ft, lb, percent } from '../numbers/format';
 import { CHECK_FIELDS, type Finding, type Verdict } from '../verdict';
-import { columnOf, type LoadChart } from './chart';
-import { CRITICAL_PERCENT, type LoadRating } from './evaluateLift';
+import { columnOf, type Crane, type LoadChart } from './chart';
+import {
+  CRITICAL_PERCENT,
+  partsOfLineFor,
+  type LiftWeights,
+  type LoadRating,
+} from './evaluateLift';
 import type { LiftDraft, LiftReading } from './liftDraft';
 
 const OUTSIDE_CHART = 'Radius outside chart — no capacity.';
@@ -24,6 +29,7 @@ export function liftFinding(rating: LoadRating): Finding {
 }
 
 export function whyNoVerdict(draft: LiftDraft, reading: LiftReading) {
+  if (!reading.boomListed) return 'Choose a boom length';
   if (reading.outsideChart) return OUTSIDE_CHART;
   const started = draft.radiusFt.trim() && draft.loadLb.trim();
   return started ? CHECK_FIELDS : 'Enter a radius and a load';
@@ -40,6 +46,12 @@ export const lookupText = (radiusFt: number, rowRadiusFt: number) =>
 export function radiusRangeText(chart: LoadChart, boomLengthFt: number) {
   const radii = columnOf(chart, boomLengthFt).map((row) => row.radiusFt);
   return `${Math.min(...radii)} to ${ft(Math.max(...radii))}`;
+}
+
+/** A jib does not hang on the rope, so it does not count here. */
+export function reevingText({ hoist }: Crane, { loadLb, hookBlockLb, riggingLb }: LiftWeights) {
+  const parts = partsOfLineFor(loadLb + hookBlockLb + riggingLb, hoist.linePullLb);
+  return parts > hoist.maxParts ? 'Too heavy to reeve' : `Reeve ${countOf(parts, 'part')} or more`;
 }
 
 /** Set where only the trade's other percent method passes the critical line. */

@@ -1,7 +1,7 @@
 import { divideUp, toHundredths } from '../numbers/exact';
 import type { Verdict } from '../verdict';
-import { columnOf, type Crane, type LoadChart } from './chart';
-import { CRITICAL_PERCENT, partsOfLineFor, rateLoad, type LiftInput } from './evaluateLift';
+import { columnOf, type LoadChart } from './chart';
+import { CRITICAL_PERCENT, rateLoad, type LiftInput } from './evaluateLift';
 
 /** In whole pounds. Null when not even one pound stays green. */
 export function heaviestGreenLoad(netLb: number): number | null {
@@ -14,9 +14,3 @@ export const farthestRadius = (chart: LoadChart, lift: LiftInput, verdicts: Verd
   columnOf(chart, lift.boomLengthFt).findLast((row) =>
     verdicts.includes(rateLoad(row.grossLb, lift).verdict),
   )?.radiusFt ?? null;
-
-/** Null when the crane cannot be reeved with that many parts. A jib does not hang on the rope. */
-export function reevingNeeded({ hoist }: Crane, lift: LiftInput): number | null {
-  const parts = partsOfLineFor(lift.loadLb + lift.hookBlockLb + lift.riggingLb, hoist.linePullLb);
-  return parts > hoist.maxParts ? null : parts;
-}

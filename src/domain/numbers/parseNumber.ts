@@ -7,7 +7,7 @@ export type NumberRule = {
   aboveZero?: boolean;
 };
 
-export type Parsed = { ok: true; value: number } | { ok: false; message: string };
+type Parsed = { ok: true; value: number } | { ok: false; message: string };
 
 const accept = (value: number): Parsed => ({ ok: true, value });
 const refuse = (message: string): Parsed => ({ ok: false, message });
@@ -17,9 +17,15 @@ const GROUPED = /^[1-9]\d{0,2}((,\d{3})+|( \d{3})+)(\.\d*)?$/;
 const ONE_COMMA = /^(\d+,\d*|,\d+)$/;
 const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/;
 
+const spelledOut = (fraction: string) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`;
+
 /** Reads a number as people type it. Anything with two possible meanings is refused. */
 export function parseNumber(typed: string, rule: NumberRule): Parsed {
-  const tidy = typed.toLowerCase().replace(/\s+/g, ' ').trim();
+  const tidy = typed
+    .toLowerCase()
+    .replace(/[¼-¾⅐-⅞]/g, spelledOut)
+    .replace(/\s+/g, ' ')
+    .trim();
   const parsed = readFigure(tidy.replace(UNITS[rule.unit].suffix, '').trim(), rule.unit);
   if (!parsed.ok) return parsed;
   if (rule.unit === 'count' && !Number.isInteger(parsed.value)) return refuse('Use a whole number');
@@ -61,7 +67,9 @@ function whyUnreadable(figure: string, unit: Unit): string {
   if (/^[-−–]/.test(figure)) return 'Cannot be negative';
   if (unit === 'ft' && /\d ?(['’′]|ft)/.test(figure)) return 'Type feet as a decimal, like 25.5';
   if (figure.includes('/') && !/[a-z]/.test(figure)) return 'Type a decimal, not a fraction';
-  if (/^[\d., ]+[a-z][a-z./ ]*$/.test(figure)) return `Enter this in ${UNITS[unit].name} only`;
+  if (/\d ?k$/.test(figure)) return 'Type every digit, as in 12,000';
+  if (/^[\d., ]+([a-z][a-z./ ]*|["”″])$/.test(figure))
+    return `Enter this in ${UNITS[unit].name} only`;
   if (/^[\d., ]+$/.test(figure)) return 'Check the commas, points and spaces';
   return 'Use digits only';
 }

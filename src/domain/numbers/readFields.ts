@@ -17,7 +17,7 @@ export type Values<Rules> = {
   [Name in keyof Rules]: Rules[Name] extends { blank: null } ? number | null : number;
 };
 
-export type Reading<Rules> = {
+type Reading<Rules> = {
   /** Null unless every field is usable. */
   values: Values<Rules> | null;
   errors: Errors<keyof Rules>;

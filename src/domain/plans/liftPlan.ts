@@ -2,9 +2,9 @@ import type { Day } from '../calendar';
 import { evaluateWind, type WindResult } from '../field/wind';
 import type { LoadChart } from '../lift/chart';
 import { rateLoad, type LiftInput, type LoadRating } from '../lift/evaluateLift';
-import { NO_NET_CAPACITY } from '../lift/liftWording';
+import { liftFinding, NO_NET_CAPACITY } from '../lift/liftWording';
 import { lb } from '../numbers/format';
-import type { Finding } from '../verdict';
+import { worstOf, type Finding } from '../verdict';
 
 export type Decision = 'go' | 'no_go';
 export type PlanWind = { windMph: number | null; sailAreaSqFt: number | null };
@@ -66,6 +66,10 @@ export function decisionFinding(plan: PlanContent): Finding {
   const finding = DECISION_FINDINGS[plan.decision];
   return { ...finding, detail: assessPlan(plan).noGoReasons.join('. ') || finding.detail };
 }
+
+/** The chart's own verdict, except that it is never green when the wind is not. */
+export const liftInWindFinding = (rating: LoadRating, wind: WindResult | null) =>
+  worstOf(liftFinding(rating), rating.verdict === 'green' ? wind?.finding : null);
 
 const MAX_NOTE_LINES = 15;
 

@@ -50,6 +50,7 @@ export function readWorksheet(draft: PlanDraft, untouched: PlanContent | null) {
     errors,
     problem,
     banner,
+    rating: air.values && rating,
     noGoReasons: forcingReasons(rating, wind),
     sum: figures &&
       rating && {

@@ -16,3 +16,7 @@ export const isCorrect = (question: Question, answer: Answer): boolean =>
 
 export const slipBehind = (question: Question, answer: Answer): Slip | undefined =>
   question.working?.slips.find((slip) => matches(question, answer, slip.optionIndex, slip.value));
+
+/** The calculator knows nothing of reeving, so it would overrate a lift that the rope limits. */
+export const calculatorLiftOf = ({ working }: Question) =>
+  working?.kind === 'reevingLimit' ? null : working?.lift;

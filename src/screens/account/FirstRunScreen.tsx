@@ -5,7 +5,7 @@ import { PlanComparison } from '../../components/account/PlanComparison';
 import { PurchaseButton } from '../../components/account/PurchaseButton';
 import { Frame } from '../../components/frame/Frame';
 import { BrandMark } from '../../components/ui/BrandMark';
-import { Button } from '../../components/ui/Button';
+import { Button, IconButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Stack } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
@@ -49,7 +49,7 @@ function Step({ step, title, detail, picture, children, ...frame }: StepProps) {
   );
 }
 
-function Offer({ error, onDone }: { error?: string; onDone(): void }) {
+function Offer({ error, onBack, onDone }: { error?: string; onBack(): void; onDone(): void }) {
   const { state, trialStartedAt } = useEntitlement().entitlement;
   const purchase = usePurchase();
   const price = useLifetimePrice(purchase.busy);
@@ -72,7 +72,13 @@ function Offer({ error, onDone }: { error?: string; onDone(): void }) {
     </>
   );
   return (
-    <Step step={3} title="Free or Pro" error={error} footer={footer}>
+    <Step
+      header={<IconButton icon="back" label="Back" onPress={onBack} />}
+      step={3}
+      title="Free or Pro"
+      error={error}
+      footer={footer}
+    >
       <PlanComparison price={price} trialOpen={trialOpen} />
     </Step>
   );
@@ -108,7 +114,13 @@ export function FirstRunScreen() {
   }
 
   if (examsChosen)
-    return <Offer error={error} onDone={() => run(() => change('targetExams', exams))} />;
+    return (
+      <Offer
+        error={error}
+        onBack={() => setExamsChosen(false)}
+        onDone={() => run(() => change('targetExams', exams))}
+      />
+    );
 
   const none = exams.length === 0;
   return (

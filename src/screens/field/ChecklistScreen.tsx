@@ -58,7 +58,7 @@ function ChecklistForm({ id, saved, onSaved }: RecordFormProps<Checklist>) {
       actions={<Tag label={`${total - countWith(checklist, null)} of ${total} marked`} />}
       action={form.action}
       refusal={form.refusal}
-      unsaved={form.action.error !== undefined}
+      unsaved={form.action.error !== undefined && checklist !== saved}
       remove={saved && ((sql) => removeChecklist(sql, id))}
       footer={<Button label="Complete checklist" onPress={complete} />}
     >

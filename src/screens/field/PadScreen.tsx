@@ -9,18 +9,29 @@ import { FigureRow } from '../../components/ui/Figures';
 import { Disclaimer } from '../../components/ui/Notice';
 import { VerdictBanner } from '../../components/ui/VerdictBanner';
 import soils from '../../data/soils.json';
-import { evaluatePad, PAD_FIELDS, type SoilType } from '../../domain/field/pad';
+import { evaluatePad, minimumPad, PAD_FIELDS, type SoilType } from '../../domain/field/pad';
 import { formatMeasure, ft } from '../../domain/numbers/format';
+import { readFields } from '../../domain/numbers/readFields';
 import { useNumberFields } from '../../hooks/useNumberFields';
 
 const psf = (value: number) => formatMeasure(value, 'psf');
 const SOIL_CHOICES = soils.map((value) => ({ value, label: value.label }));
 const { loadLb, ...SIDES } = PAD_FIELDS;
 
+function MinimumPad({ areaSqFt, sideFt }: ReturnType<typeof minimumPad>) {
+  return (
+    <>
+      <FigureRow kind="total" label="Minimum pad area" value={formatMeasure(areaSqFt, 'sqft')} />
+      <FigureRow label="Side of a square pad" value={ft(sideFt)} />
+    </>
+  );
+}
+
 function PadCalculator() {
   const { values, ...fields } = useNumberFields(PAD_FIELDS);
   const [soil, setSoil] = useState<SoilType | null>(null);
   const [confirmedSize, setConfirmedSize] = useState<string | null>(null);
+  const load = readFields({ loadLb }, fields.texts).values;
   const pad = values && soil && evaluatePad(values, soil.allowablePsf);
   const size = values && `${ft(values.widthFt)} × ${ft(values.lengthFt)}`;
   const inDoubt = pad?.mayBeInches && size !== confirmedSize;
@@ -51,16 +62,11 @@ function PadCalculator() {
         onChange={setSoil}
       />
       <NumberFields {...fields} rules={SIDES} />
-      {pad && !inDoubt && (
+      {soil && load && (
         <Card>
-          <FigureRow label="Bearing pressure" value={psf(pad.pressurePsf)} />
-          <FigureRow label="Soil allowable" value={psf(pad.allowablePsf)} />
-          <FigureRow
-            kind="total"
-            label="Minimum pad area"
-            value={formatMeasure(pad.areaSqFt, 'sqft')}
-          />
-          <FigureRow label="Side of a square pad" value={ft(pad.sideFt)} />
+          {pad && !inDoubt && <FigureRow label="Bearing pressure" value={psf(pad.pressurePsf)} />}
+          <FigureRow label="Soil allowable" value={psf(soil.allowablePsf)} />
+          <MinimumPad {...minimumPad(load.loadLb, soil.allowablePsf)} />
         </Card>
       )}
       <Disclaimer />

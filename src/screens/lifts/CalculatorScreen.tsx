@@ -69,12 +69,14 @@ export function CalculatorScreen({ route }: StaticScreenProps<LiftFigures | unde
           lift={rated?.input}
         />
       )}
-      <SideView
-        craneType={chart.craneType}
-        support={chart.support}
-        boomLengthFt={boomLengthFt}
-        radiusFt={lookup?.radiusFt ?? null}
-      />
+      {reading.boomListed && (
+        <SideView
+          craneType={chart.craneType}
+          support={chart.support}
+          boomLengthFt={boomLengthFt}
+          radiusFt={lookup?.radiusFt ?? null}
+        />
+      )}
       <Section title="Load chart">
         <ChartPanel chart={chart} marked={lookup?.row ?? null} />
       </Section>

@@ -8,7 +8,7 @@ import { LiftFields } from '../../components/lift/LiftFields';
 import { LiftSum } from '../../components/lift/LiftSum';
 import { WindEffect } from '../../components/lift/WindEffect';
 import { DecisionField } from '../../components/plan/DecisionField';
-import { PlanTags } from '../../components/plan/PlanCard';
+import { PlanTags } from '../../components/plan/PlanTags';
 import { ShareButton } from '../../components/plan/ShareButton';
 import type { RecordFormProps } from '../../components/records/OpenRecord';
 import { RecordScreen } from '../../components/records/RecordScreen';
@@ -87,7 +87,7 @@ export function PlanWorksheet({ id, saved, onSaved }: RecordFormProps<LiftPlan>)
       remove={saved && ((sql) => removePlan(sql, id))}
       footer={footer}
     >
-      <PlanTags decision={draft.decision} critical={sum?.rating.critical ?? false} />
+      <PlanTags decision={draft.decision} rating={sheet.rating} />
       <TextField
         label={PLAN_TITLE.label}
         value={draft.title}

@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { PendingScreen } from '../../components/frame/PendingScreen';
 import { Screen } from '../../components/frame/Screen';
 import { Tallies } from '../../components/practice/Tallies';
+import { AfterDoubleTap } from '../../components/ui/AfterDoubleTap';
 import { Button } from '../../components/ui/Button';
 import { Ring } from '../../components/ui/Ring';
 import { Text } from '../../components/ui/Text';
@@ -33,7 +34,9 @@ export function QuizResultScreen({ route }: StaticScreenProps<{ sessionId: strin
       actions={<Button label="Done" kind="plain" onPress={navigation.goBack} />}
       footer={
         itemsToReview(run, 'wrong').length > 0 && (
-          <Button label="Review wrong answers" onPress={() => openReview('wrong')} />
+          <AfterDoubleTap>
+            <Button label="Review wrong answers" onPress={() => openReview('wrong')} />
+          </AfterDoubleTap>
         )
       }
     >

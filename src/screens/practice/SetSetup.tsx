@@ -19,7 +19,6 @@ import { SetupFrame, type SetupProps } from './SetupFrame';
 
 function summaryOf(matches: number | undefined, size: number) {
   if (matches === undefined) return 'Counting questions…';
-  if (matches === 0) return 'No questions match. Add a topic.';
   const yours = size === 0 ? 'none left today' : `${size} in this set`;
   return `${countOf(matches, 'question')} ${matches === 1 ? 'matches' : 'match'} · ${yours}`;
 }
@@ -27,10 +26,14 @@ function summaryOf(matches: number | undefined, size: number) {
 export function SetSetup(setup: SetupProps) {
   const { exam, starter } = setup;
   const bank = useLazy(loadQuestionBank);
-  const [topics, setTopics] = useState<Topic[]>([]);
+  const [chosenTopics, setTopics] = useState<Topic[]>([]);
   const [count, setCount] = useState(SET_SIZE.usual);
   const [timed, setTimed] = useState(false);
 
+  const offered = TOPICS.filter(
+    (topic) => !bank || questionsMatching(bank, [exam], [topic]).length > 0,
+  );
+  const topics = chosenTopics.filter((topic) => offered.includes(topic));
   const pool = (questions: Question[]) => questionsMatching(questions, [exam], topics);
   const matches = bank && pool(bank).length;
   const size = Math.min(count, matches ?? count, starter.answersLeft ?? count);
@@ -63,7 +66,7 @@ export function SetSetup(setup: SetupProps) {
       <Field label="Topics">
         <Row wrap>
           <Chip label="All topics" checked={topics.length === 0} onToggle={() => setTopics([])} />
-          {TOPICS.map((topic) => (
+          {offered.map((topic) => (
             <Chip
               key={topic}
               label={TOPIC_NAMES[topic]}

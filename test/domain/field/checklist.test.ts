@@ -29,3 +29,8 @@ test('one defect is enough to lose the green', () => {
   expect(defectFinding(marked)).toMatchObject({ verdict: 'red', title: '1 defect' });
   expect(defectFinding(withSecondItem({ status: 'ok' })).verdict).toBe('green');
 });
+
+test('a checklist of nothing but N/A is not green', () => {
+  const items = marked.items.map((item) => ({ ...item, status: 'na' }));
+  expect(defectFinding({ ...marked, items }).title).toBe('Nothing inspected');
+});

@@ -9,10 +9,9 @@ const passes = (...figures) => pad(...figures).finding.title === 'PASS';
 test('40,000 lb on a 4 × 4 pad fails on soft clay', () => {
   expect(pad(40000, 4, 4, 1000)).toMatchObject({
     pressurePsf: 2500,
-    areaSqFt: 40,
-    sideFt: 6.33,
     finding: { verdict: 'red' },
   });
+  expect(minimumPad(40000, 1000)).toEqual({ areaSqFt: 40, sideFt: 6.33 });
 });
 
 test('an even side is not rounded up', () => {

@@ -40,32 +40,43 @@ test('outside the chart there is neither capacity nor verdict', () => {
   });
 });
 
+const pounds = (draft) => readLift(draft).deductions;
+
 test('table entries add up in their field, and come off again', () => {
-  expect(Number(tapped('mainBlock', 'ball').hookBlockLb)).toBe(
+  expect(pounds(tapped('mainBlock', 'ball')).hookBlockLb).toBe(
     item('mainBlock').weightLb + item('ball').weightLb,
   );
   expect(tapped('mainBlock', 'mainBlock').hookBlockLb).toBe('');
 });
 
-test('a jib is stowed or erected, never both', () => {
-  expect(Number(tapped('jibStowed', 'jibErected').jibLb)).toBe(item('jibErected').weightLb);
+test('a table entry adds to a typed figure, and never replaces one', () => {
+  const toggle = (draft) => withEquipmentToggled(draft, item('slings'));
+  const added = toggle(withText(start, 'riggingLb', '6000.1 lb'));
+  expect(pounds(added).riggingLb).toBe(6000.1 + item('slings').weightLb);
+  expect(pounds(toggle(added)).riggingLb).toBe(6000.1);
+  expect(toggle(withText(start, 'riggingLb', '3 tons')).riggingLb).toBe('3 tons');
 });
 
-test('on another crane, table entries take its weights and typed figures stay', () => {
+test('a jib is stowed or erected, never both', () => {
+  expect(pounds(tapped('jibStowed', 'jibErected')).jibLb).toBe(item('jibErected').weightLb);
+});
+
+test('on another crane, table entries take its weights and no deduction is dropped', () => {
   const draft = withText(tapped('mainBlock', 'slings', 'jibStowed'), 'riggingLb', '333');
-  expect(moved(draft, chartById('lbc-full-360'))).toMatchObject({
-    hookBlockLb: String(item('mainBlock', 'LBC').weightLb),
-    riggingLb: '333',
-    jibLb: '',
+  expect(pounds(moved(draft, chartById('lbc-full-360')))).toEqual({
+    hookBlockLb: item('mainBlock', 'LBC').weightLb,
+    riggingLb: 333,
+    jibLb: item('jibStowed').weightLb,
   });
 });
 
-test('every change of chart lands on one of its own boom lengths', () => {
+test('no change of chart changes the boom, or rates one that the chart does not list', () => {
   for (const boomLengthFt of new Set(fleet.charts.flatMap(boomLengthsOf))) {
     for (const chart of fleet.charts) {
-      const listed = boomLengthsOf(chart);
-      const after = moved({ ...start, boomLengthFt }, chart).boomLengthFt;
-      expect(listed.includes(boomLengthFt) ? [boomLengthFt] : listed).toContain(after);
+      const after = moved({ ...start, boomLengthFt }, chart);
+      expect(after.boomLengthFt).toBe(boomLengthFt);
+      if (!boomLengthsOf(chart).includes(boomLengthFt))
+        expect(readLift(after)).toMatchObject({ boomListed: false, lookup: null, rated: null });
     }
   }
 });

@@ -1,5 +1,6 @@
 import {
   decisionFinding,
+  liftInWindFinding,
   notesForOnePage,
   withWindApplied,
 } from '../../../src/domain/plans/liftPlan';
@@ -35,6 +36,19 @@ test.each([
 
 test('wind that leaves exactly the load forces nothing', () => {
   expect(read({ loadLb: 18432, windMph: 25, sailAreaSqFt: 400 }).content.decision).toBe('go');
+});
+
+test('a low wind that brings a green lift near its reduced capacity is yellow', () => {
+  const { banner, rating, wind, content } = read({
+    loadLb: 14000,
+    windMph: 20,
+    sailAreaSqFt: 4000,
+  });
+  expect(banner).toMatchObject({ verdict: 'yellow', detail: '98.01% of reduced capacity' });
+  expect(liftInWindFinding(rating, wind)).toEqual(banner);
+  expect(content.decision).toBe('go');
+  const near = (loadLb) => read({ loadLb, windMph: 20, sailAreaSqFt: 4000 }).banner.verdict;
+  expect([10713.59, 10713.6].map(near)).toEqual(['green', 'yellow']);
 });
 
 test('a forced no-go outlasts its cause', () => {

@@ -1,5 +1,5 @@
 import bank from '../../../src/data/questions.json';
-import { slipBehind } from '../../../src/domain/questions/grading';
+import { calculatorLiftOf, slipBehind } from '../../../src/domain/questions/grading';
 import { closingOf, gradeDraft, typedAnswerText } from '../../../src/domain/sessions/answers';
 import {
   itemsToReview,
@@ -32,6 +32,11 @@ test('every typed key passes as the app prints it, and every slip fails and is n
       expect(error ?? (!answer.correct && slipBehind(question, answer).message)).toBeTruthy();
     }
   }
+});
+
+test('a question about what the reeving allows does not open in the calculator', () => {
+  const reeved = bank.filter(({ working }) => working?.kind === 'reevingLimit');
+  expect(new Set(reeved.map(calculatorLiftOf))).toEqual(new Set([null]));
 });
 
 test('a tolerance includes its edges', () => {
