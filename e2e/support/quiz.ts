@@ -19,20 +19,19 @@ const onward = (page) => button(page, /^(Next|See results)$/);
 
 /** Waits for question `number`, and looks its key up from what the screen shows. */
 export async function shownQuestion(page, number) {
-  await expect(heading(page, new RegExp(`^(Question|Review) ${number}\\b`))).toBeVisible();
+  const title = await heading(page, new RegExp(`^Question ${number}\\b`)).textContent();
   const [text, labels] = await Promise.all([
     stem(page).textContent(),
     options(page).allTextContents(),
   ]);
-  const fits = (question) =>
-    question.stem === text &&
-    (question.options ?? []).every((option) => labels.some((label) => label.endsWith(option)));
-  let found = bank.filter(fits);
-  if (found.length === 0) {
-    found = (await rowsOf(page, 'session_items'))
-      .flatMap(({ drill }) => JSON.parse(drill) ?? [])
-      .filter(fits);
-  }
+  // A drill has no length, and its questions are in the database instead of the bank.
+  if (!title.includes(' of '))
+    return JSON.parse((await rowsOf(page, 'session_items')).at(-1).drill);
+  const found = bank.filter(
+    (question) =>
+      question.stem === text &&
+      (question.options ?? []).every((option) => labels.some((label) => label.slice(1) === option)),
+  );
   if (!found[0].image) return found[0];
   const source = await screen(page).locator('img').getAttribute('src');
   return found.find(({ image }) => source.includes(`/${image}.`));
