@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren } from 'react';
 import { backdateUsage, readUsage } from '../db/dailyUsage';
 import type { Sql } from '../db/sql';
 import type { DaysSeen } from '../domain/access/dailyLimit';
@@ -25,10 +25,11 @@ export function DaysProvider({ saved, children }: PropsWithChildren<{ saved: Day
   const [latestDateSeen, setLatestDateSeen] = useState(saved);
   const days = useMemo(() => ({ today, latestDateSeen }), [today, latestDateSeen]);
 
-  useEffect(() => {
-    // Each answer works the day out again, and reports a failed write itself.
-    database.write((sql) => noteFreeDay(sql, days)).then(setLatestDateSeen, () => undefined);
-  }, [database, days]);
+  // A failure can pass here: each answer works the day out again, and reports its own write.
+  const noteDay = useEffectEvent(() =>
+    database.write((sql) => noteFreeDay(sql, days)).then(setLatestDateSeen, () => undefined),
+  );
+  useEffect(() => void noteDay(), [today]);
 
   return <Context value={days}>{children}</Context>;
 }
