@@ -38,7 +38,7 @@ test('a half-typed or foreign load names its fault and clears the result', async
   ]) {
     await fillIn(page, { Load: typed });
     await expect(page.getByRole('alert')).toContainText(message);
-    await expectVerdict(page, 'none', /No verdict|Enter a radius/);
+    await expectVerdict(page, 'none', /No verdict|Enter a load/);
     await expect(screen(page)).not.toContainText(/of net capacity|to spare/);
   }
 });

@@ -42,7 +42,7 @@ export function ChartPanel({ chart, marked }: { chart: LoadChart; marked: ChartR
       <Text variant="label">
         {crane.name} · {chart.configuration}
       </Text>
-      <ChartTable chart={chart} marked={marked} />
+      <ChartTable key={chart.id} chart={chart} marked={marked} />
       <Columns>
         {keysOf(PAGES).map((each) => (
           <TapCard

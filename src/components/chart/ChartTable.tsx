@@ -21,7 +21,7 @@ export function ChartTable({ chart, marked }: Props) {
   const radii = radiiOf(chart);
   const { radiusWidth, cellWidth, rowHeight, columnsInView } = useChartSizes(booms.length);
   // The rows out of sight follow the first paint.
-  const complete = useDeferredValue<LoadChart | null>(chart, null) === chart || marked !== null;
+  const complete = useDeferredValue(true, false) || marked !== null;
   const drawn = complete ? radii : radii.slice(0, Math.ceil(ROWS_IN_VIEW));
 
   const header = useRef<ScrollView>(null);

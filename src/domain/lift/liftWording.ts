@@ -31,8 +31,8 @@ export function liftFinding(rating: LoadRating): Finding {
 export function whyNoVerdict(draft: LiftDraft, reading: LiftReading) {
   if (!reading.boomListed) return 'Choose a boom length';
   if (reading.outsideChart) return OUTSIDE_CHART;
-  const started = draft.radiusFt.trim() && draft.loadLb.trim();
-  return started ? CHECK_FIELDS : 'Enter a radius and a load';
+  if (!draft.radiusFt.trim()) return 'Enter a radius';
+  return draft.loadLb.trim() ? CHECK_FIELDS : 'Enter a load';
 }
 
 export const marginText = ({ spareLb }: LoadRating) =>

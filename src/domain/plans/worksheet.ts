@@ -1,10 +1,10 @@
 import { WIND_FIELDS } from '../field/wind';
+import { rateLoad } from '../lift/evaluateLift';
 import { readLift } from '../lift/liftDraft';
 import { liftFinding, lookupText, whyNoVerdict } from '../lift/liftWording';
 import { firstError, readFields } from '../numbers/readFields';
 import { textError } from '../text';
 import { CHECK_FIELDS, worstOf } from '../verdict';
-import { rateLoad } from '../lift/evaluateLift';
 import { forcingReasons, windOnLift, withDecisionEnforced, type PlanContent } from './liftPlan';
 import { PLAN_NOTES, PLAN_TITLE, PLAN_WIND_FIELDS, type PlanDraft } from './planDraft';
 
